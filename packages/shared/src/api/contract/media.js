@@ -1,0 +1,3 @@
+import { defineDomain } from '../define.js';
+
+export const media = defineDomain('media', {});

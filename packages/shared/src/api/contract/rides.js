@@ -1,0 +1,3 @@
+import { defineDomain } from '../define.js';
+
+export const rides = defineDomain('rides', {});

@@ -1,0 +1,54 @@
+// Runs before anything is installed, so it may import only Node's own modules.
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { ROOT, runOrExit } from './run.js';
+
+const INSTALL = 'npm install --include=dev --no-audit --no-fund --loglevel=error';
+
+/** Each step is run again when its `output` is missing or one of its `inputs` has changed. */
+const STEPS = {
+  packages: {
+    title: "Installing the server's packages",
+    inputs: ['package-lock.json'],
+    output: 'node_modules',
+    command: INSTALL,
+  },
+  appPackages: {
+    title: "Installing the app's packages",
+    inputs: ['mobile/package-lock.json'],
+    output: 'mobile/node_modules',
+    cwd: 'mobile',
+    command: INSTALL,
+  },
+};
+
+function filesUnder(input) {
+  const start = path.join(ROOT, input);
+  if (statSync(start).isFile()) return [input];
+  return readdirSync(start)
+    .sort()
+    .flatMap((name) => (name.endsWith('.test.js') ? [] : filesUnder(path.join(input, name))));
+}
+
+function fingerprint(inputs) {
+  const hash = createHash('sha256');
+  for (const file of inputs.flatMap(filesUnder))
+    hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+/** Brings the named steps up to date, or all of them. Progress goes to standard error. */
+export function build(names = Object.keys(STEPS)) {
+  const stamps = path.join(ROOT, '.cache/built');
+  mkdirSync(stamps, { recursive: true });
+  for (const [index, name] of names.entries()) {
+    const { title, inputs, output, command, ...options } = STEPS[name];
+    const stamp = path.join(stamps, name);
+    const exists = existsSync(path.join(ROOT, output)) && existsSync(stamp);
+    if (exists && readFileSync(stamp, 'utf8') === fingerprint(inputs)) continue;
+    console.error(`[${index + 1}/${names.length}] ${title}`);
+    runOrExit(`(${command}) 1>&2`, options);
+    writeFileSync(stamp, fingerprint(inputs));
+  }
+}

@@ -1,0 +1,20 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Runs a fixed command line with its output shown, and tells whether it succeeded. */
+export const succeeds = (commandLine, { cwd = '.', env } = {}) =>
+  spawnSync(commandLine, {
+    shell: true,
+    stdio: 'inherit',
+    cwd: path.join(ROOT, cwd),
+    env: { ...process.env, ...env },
+  }).status === 0;
+
+export function runOrExit(commandLine, options) {
+  if (succeeds(commandLine, options)) return;
+  console.error(`Failed: ${commandLine}`);
+  process.exit(1);
+}

@@ -1,0 +1,18 @@
+import express from 'express';
+import helmet from 'helmet';
+import { mountApi } from './middleware/api.js';
+import { browserApp } from './middleware/browserApp.js';
+import { refuseUnknownPath, renderErrors } from './middleware/errors.js';
+import { logRequests } from './middleware/requestLog.js';
+import { handlers } from './routes/index.js';
+
+export function createApp(ctx) {
+  const app = express();
+  app.set('etag', false);
+  app.use(logRequests(ctx.log), helmet());
+  mountApi(app, ctx, handlers);
+  app.use('/app', browserApp());
+  app.get('/', (req, res) => res.redirect('/app/'));
+  app.use(refuseUnknownPath, renderErrors(ctx.log));
+  return app;
+}

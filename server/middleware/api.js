@@ -1,0 +1,58 @@
+import { promisify } from 'node:util';
+import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { listProblems } from '@cyclist-safety/shared/schemas/problems';
+import express from 'express';
+import { invalidInput, unauthorized } from '../lib/errors.js';
+import { spendOrRefuse } from '../lib/rateLimit.js';
+import { authenticate } from '../services/sessions.js';
+
+async function admit(ctx, { access }, req) {
+  if (access === 'public') return null;
+  const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+  if (!token && access === 'optional') return null;
+  if (!token) throw unauthorized();
+  const user = await authenticate(ctx, token);
+  if (access === 'admin' && user.role !== 'admin')
+    throw new ApiError(403, 'forbidden', 'Only an admin can do this');
+  return user;
+}
+
+function parse(schema, input) {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(input ?? {});
+  if (error) throw invalidInput(listProblems(error));
+  return data;
+}
+
+function languageOf(req, user) {
+  const usual = user?.language ?? 'id';
+  return req.acceptsLanguages(usual, usual === 'id' ? 'en' : 'id') || usual;
+}
+
+/** Mounts each handler behind the access rule, rate limit and schemas that the contract gives it. */
+export function mountApi(app, ctx, handlers) {
+  for (const { endpoint, run } of handlers) {
+    // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
+    const readJson = promisify(express.json({ limit: endpoint.bodyLimitBytes, type: () => true }));
+
+    app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
+      res.setHeader('Cache-Control', 'no-store');
+      const user = await admit(ctx, endpoint, req);
+      if (endpoint.rateLimit)
+        await spendOrRefuse(ctx.db, `${endpoint.id}:${user?.id ?? req.ip}`, endpoint.rateLimit);
+      if (endpoint.body) await readJson(req, res);
+      const result = await run(ctx, {
+        user,
+        params: parse(endpoint.params, req.params),
+        query: parse(endpoint.query, req.query),
+        body: parse(endpoint.body, req.body),
+        language: languageOf(req, user),
+        req,
+        res,
+      });
+      // Parsed in production too, because this is what keeps a row's private columns out of the reply.
+      if (endpoint.response) res.json(endpoint.response.parse(result));
+      else if (!endpoint.produces) res.status(204).end();
+    });
+  }
+}

@@ -1,0 +1,2 @@
+/** Each is `{path, open(ctx, socket, params)}`, where `params` are the named groups of the `path` pattern. */
+export const socketRoutes = [];

@@ -1,0 +1,32 @@
+export const insertJob = (db, { kind, payload, runAt }) =>
+  db.query('INSERT INTO jobs (kind, payload, run_at) VALUES ($1, $2::text::jsonb, $3)', [
+    kind,
+    JSON.stringify(payload),
+    runAt,
+  ]);
+
+/** Takes due jobs by moving them to `leaseEnd`, when they come due again if this server has died. */
+export const leaseDueJobs = (db, { kind, now, leaseEnd, limit }) =>
+  db.query(
+    `WITH due AS (
+       SELECT id FROM jobs WHERE kind = $1 AND run_at <= $2 ORDER BY run_at, id LIMIT $4 FOR UPDATE SKIP LOCKED
+     )
+     UPDATE jobs SET run_at = $3, attempt = attempt + 1 FROM due WHERE jobs.id = due.id
+     RETURNING jobs.id, payload, attempt`,
+    [kind, now, leaseEnd, limit],
+  );
+
+export const postponeJob = (db, id, runAt) =>
+  db.query('UPDATE jobs SET run_at = $2 WHERE id = $1', [id, runAt]);
+
+export const deleteJob = (db, id) => db.query('DELETE FROM jobs WHERE id = $1', [id]);
+
+/** True for the one server that gets this turn of a recurring job. */
+export async function takeTurn(db, { kind, now, nextAt }) {
+  const turn = await db.one(
+    `INSERT INTO job_turns (kind, next_at) VALUES ($1, $3)
+     ON CONFLICT (kind) DO UPDATE SET next_at = $3 WHERE job_turns.next_at <= $2 RETURNING kind`,
+    [kind, now, nextAt],
+  );
+  return turn !== null;
+}
