@@ -93,6 +93,7 @@ export default [
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['.*'] },
           'jsx-attributes': { include: ['label', 'title', 'hint', 'message', 'placeholder', 'aria-label'] },
         },
       ],
@@ -112,5 +113,8 @@ export default [
   },
   { files: ['web/**', '**/*.web.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.phone.test.js', 'mobile/test/phone/**'], languageOptions: { globals: globals.jest } },
-  { files: TESTS, rules: { 'max-lines': ['error', 450] } },
+  {
+    files: [...TESTS, 'mobile/src/i18n/text/**'],
+    rules: { 'max-lines': ['error', 450], 'react-hooks/rules-of-hooks': 'off' },
+  },
 ];

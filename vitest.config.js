@@ -7,6 +7,7 @@ const project = (name, include, options) => ({
     exclude: ['**/node_modules/**', '**/*.phone.test.js'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     ...options,
   },
 });
@@ -14,13 +15,13 @@ const project = (name, include, options) => ({
 export default defineConfig({
   test: {
     globalSetup: 'server/test/support/database.js',
+    silent: 'passed-only',
     projects: [
       project('shared', ['packages/shared/**/*.test.js']),
       project('server', ['server/**/*.test.js']),
       project('app', ['mobile/{src,test}/**/*.test.js', 'web/src/**/*.test.js', 'scripts/**/*.test.js']),
       project('browser', ['web/e2e/**/*.test.js'], {
         testTimeout: 180_000,
-        expect: { poll: { timeout: 20_000 } },
       }),
     ],
   },

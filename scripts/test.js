@@ -6,6 +6,7 @@ import { ROOT, succeeds } from './lib/run.js';
 const REPORT = path.join(ROOT, '.cache/test-report.json');
 const RUNNERS = [
   { command: 'npx vitest run --reporter=default --reporter=json --outputFile.json=.cache/test-report.json' },
+  { command: 'npx jest --json --outputFile=../.cache/test-report.json', cwd: 'mobile' },
 ];
 
 build();

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT, runOrExit } from './run.js';
+import { EXPO_ENV, ROOT, runOrExit } from './run.js';
 
 const INSTALL = 'npm install --include=dev --no-audit --no-fund --loglevel=error';
 
@@ -20,6 +20,20 @@ const STEPS = {
     output: 'mobile/node_modules',
     cwd: 'mobile',
     command: INSTALL,
+  },
+  app: {
+    title: 'Building the app for browsers',
+    inputs: [
+      'mobile/index.js',
+      'mobile/src',
+      'mobile/public',
+      'mobile/package-lock.json',
+      'packages/shared/src',
+    ],
+    output: 'mobile/dist/index.html',
+    cwd: 'mobile',
+    command: 'npx expo export --platform web',
+    env: EXPO_ENV,
   },
 };
 

@@ -4,6 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+/** Keeps Expo's tools from calling its servers. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 /** Runs a fixed command line with its output shown, and tells whether it succeeded. */
 export const succeeds = (commandLine, { cwd = '.', env } = {}) =>
   spawnSync(commandLine, {

@@ -1,0 +1,30 @@
+import NetInfo from '@react-native-community/netinfo';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { setGenericPassword } from 'react-native-keychain';
+import { startSignedIn } from '../test/phone/startSignedIn.js';
+import { App } from './App.js';
+import { i18n } from './i18n/index.js';
+
+let core;
+beforeAll(async () => (core = await startSignedIn()));
+afterAll(() => core.stop());
+
+test('with no network the app opens signed in, with SOS on every tab', async () => {
+  render(<App />);
+  for (const tab of ['Ride', 'Map', 'Events', 'Learn', 'Social']) {
+    fireEvent.press((await screen.findAllByLabelText(tab)).at(-1));
+    expect(await screen.findByRole('button', { name: i18n.t('sos.button') })).toBeOnTheScreen();
+    expect(screen.queryByText(i18n.t('status.crashedTitle'))).toBeNull();
+  }
+});
+
+test('tokens are stored so that a locked phone can read them', () => {
+  expect(setGenericPassword.mock.lastCall[2]).toMatchObject({
+    accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+    storage: 'KeystoreAESGCM_NoAuth',
+  });
+});
+
+test('the network library polls no outside host', () => {
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});

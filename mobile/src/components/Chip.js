@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../theme/index.js';
+import { useTone } from '../theme/Tone.js';
+import { Row } from './Stack.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A filter that is on or off. */
+export function Chip({ label, icon: Icon, selected, role = 'checkbox', style, ...props }) {
+  const tone = useTone();
+  const ink = selected ? colors.white : tone.accent;
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={Boolean(selected)}
+      style={[styles.chip, { backgroundColor: selected ? colors.accent : tone.accentTint }, style]}
+      {...props}
+    >
+      {Icon && <Icon color={ink} size={16} />}
+      <Text variant="smallStrong" color={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One choice among `options`, each `{value, label, icon?}`. */
+export const ChipChoice = ({ label, options, value, onChange }) => (
+  <Row gap={8} wrap role="radiogroup" aria-label={label}>
+    {options.map(({ value: own, ...option }) => (
+      <Chip
+        key={String(own)}
+        role="radio"
+        selected={own === value}
+        onPress={() => onChange(own)}
+        {...option}
+      />
+    ))}
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 44,
+    paddingHorizontal: 16,
+    borderRadius: radii.pill,
+  },
+});

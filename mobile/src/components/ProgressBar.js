@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../theme/index.js';
+import { useTone } from '../theme/Tone.js';
+
+/** `share` runs from 0 to 1. */
+export function ProgressBar({ label, share, color = colors.accent, height = 8, style }) {
+  const tone = useTone();
+  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { height, backgroundColor: tone.border }, style]}
+    >
+      <View style={[styles.track, { height, width: `${percent}%`, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ track: { borderRadius: radii.pill, overflow: 'hidden' } });

@@ -1,0 +1,4 @@
+import axios from 'axios';
+import { serverUrl } from './serverUrl.js';
+
+export const http = axios.create({ baseURL: serverUrl });

@@ -1,0 +1,10 @@
+// What the runtime may use of the phone. Tests pass `test/fakeDevice.js` in its place.
+export { appState } from './appState.js';
+export { clock } from './clock.js';
+export { http } from './http.js';
+export { keychain } from './keychain.js';
+export { network } from './network.js';
+export { openUrl } from './openUrl.js';
+export { phoneLanguages } from './phoneLanguages.js';
+export { serverUrl } from './serverUrl.js';
+export { storage } from './storage.js';

@@ -1,0 +1,3 @@
+export const id = {};
+
+export const en = {};

@@ -1,0 +1,3 @@
+export const id = { sos: { button: 'SOS' } };
+
+export const en = { sos: { button: 'SOS' } };

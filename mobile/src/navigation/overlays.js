@@ -1,0 +1,4 @@
+import { FeedbackHost } from '../components/feedback/FeedbackHost.js';
+
+/** What lies over every screen and sheet, lowest first. Each may call `useNavigation`. */
+export const OVERLAYS = [FeedbackHost];

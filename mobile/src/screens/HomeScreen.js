@@ -1,0 +1,23 @@
+import { regionOf } from '@cyclist-safety/shared/constants/regions';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Screen } from '../components/index.js';
+import { useUser } from '../data/hooks/useUser.js';
+
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { regionCode } = useUser();
+  return (
+    <Screen
+      title={t('tabs.ride')}
+      subtitle={regionOf(regionCode)?.name}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    />
+  );
+}

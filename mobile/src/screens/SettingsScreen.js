@@ -1,0 +1,71 @@
+import { regionOf } from '@cyclist-safety/shared/constants/regions';
+import { formatPhone } from '@cyclist-safety/shared/schemas/address';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { ask, Button, Card, ChipChoice, ListRow, Screen } from '../components/index.js';
+import { core } from '../core.js';
+import { useUser } from '../data/hooks/useUser.js';
+import { LANGUAGES } from '../i18n/index.js';
+import { selectUnsent } from '../store/outbox.js';
+import { describeAddress } from './SignIn/address.js';
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }));
+
+export function SettingsScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const user = useUser();
+  const { contact } = user;
+  const count = useSelector(selectUnsent).length;
+  const open = (screen) => () => navigation.navigate(screen);
+
+  async function signOut() {
+    const message = [t('settings.signOutMessage'), count > 0 && t('settings.signOutUnsent', { count })]
+      .filter(Boolean)
+      .join('\n\n');
+    if (await ask({ title: t('settings.signOutTitle'), message, yes: t('settings.signOut'), danger: true })) {
+      await core.session.signOut();
+    }
+  }
+
+  return (
+    <Screen title={t('settings.title')} subtitle={describeAddress(user)}>
+      <Card title={t('settings.safety')}>
+        <ListRow
+          icon={HeartHandshake}
+          kind={contact ? 'accent' : 'warning'}
+          title={t('contact.title')}
+          hint={contact ? `${contact.name} · ${formatPhone(contact.phone)}` : t('settings.noContact')}
+          onPress={open('Contact')}
+        />
+      </Card>
+      <Card title={t('settings.account')}>
+        <ListRow icon={User} title={t('profile.name')} hint={user.displayName} onPress={open('Name')} />
+        <ListRow
+          icon={MapPin}
+          title={t('settings.region')}
+          hint={regionOf(user.regionCode)?.name}
+          onPress={open('Region')}
+        />
+        <ListRow
+          icon={CloudUpload}
+          title={t('unsent.title')}
+          hint={count > 0 ? t('unsent.count', { count }) : t('unsent.none')}
+          onPress={open('Unsent')}
+        />
+      </Card>
+      <Card title={t('settings.language')}>
+        <ChipChoice
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={i18n.language}
+          onChange={core.chooseLanguage}
+        />
+      </Card>
+      <Button variant="secondary" label={t('settings.signOut')} busy={false} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+/** Colours that are the same on light and dark screens. */
+export const colors = {
+  accent: '#274DD3',
+  sos: '#DC2626',
+  success: '#10B981',
+  warning: '#F59E0B',
+  white: '#FFFFFF',
+  black: '#0A0A0A',
+  charcoal: '#191B20',
+  glass: 'rgba(16, 17, 20, 0.92)',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+};
+
+/** Every text colour keeps a contrast of 4.5 on its tone's page, card and tile, and on its own tint. */
+export const tones = {
+  light: {
+    isDark: false,
+    page: '#F8F8FA',
+    card: '#FFFFFF',
+    tile: '#F1F0F0',
+    border: '#E4E4E8',
+    text: '#1A1A1A',
+    muted: '#5F6066',
+    accent: colors.accent,
+    accentTint: '#EBEEFB',
+    success: '#047857',
+    successTint: '#E3F6EE',
+    warning: '#92400E',
+    warningTint: '#FEF3DC',
+    danger: '#C01E1E',
+    dangerTint: '#FDECEC',
+  },
+  dark: {
+    isDark: true,
+    page: colors.black,
+    card: colors.charcoal,
+    tile: '#24262C',
+    border: '#33353C',
+    text: colors.white,
+    muted: '#A9ABB3',
+    accent: '#93A9FF',
+    accentTint: '#1A2247',
+    success: '#34D399',
+    successTint: '#0D2E24',
+    warning: '#FBBF24',
+    warningTint: '#33270A',
+    danger: '#FF8585',
+    dangerTint: '#3B1414',
+  },
+};

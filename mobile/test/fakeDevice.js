@@ -1,0 +1,51 @@
+import axios from 'axios';
+import { createMemoryStorage } from './fakes/memoryStorage.js';
+import { createSimulatedClock } from './fakes/simulatedClock.js';
+
+function createSwitch({ reportsAtFirst }) {
+  const listeners = new Set();
+  let isOn = true;
+  return {
+    isOn: () => isOn,
+    set(value) {
+      isOn = value;
+      listeners.forEach((listener) => listener(value));
+    },
+    watch(listener) {
+      listeners.add(listener);
+      if (reportsAtFirst) listener(isOn);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/**
+ * A phone for `createCore` in Node. It outlives a core, so a second core on it is the app after a restart.
+ * `network.set(isOnline)` and `appState.set(isInFront)` work the phone.
+ */
+export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), language = 'en' } = {}) {
+  const network = createSwitch({ reportsAtFirst: true });
+  const appState = createSwitch({ reportsAtFirst: false });
+  const openedUrls = [];
+  let secret = null;
+
+  return {
+    appState: { ...appState, isInFront: appState.isOn },
+    clock,
+    http: (request) =>
+      serverUrl && network.isOn()
+        ? axios({ ...request, baseURL: serverUrl, proxy: false })
+        : Promise.reject(new Error('Network Error')),
+    keychain: {
+      read: async () => secret,
+      write: async (value) => void (secret = value),
+      clear: async () => void (secret = null),
+    },
+    network,
+    openedUrls,
+    openUrl: async (url) => void openedUrls.push(url),
+    phoneLanguages: () => [language],
+    serverUrl,
+    storage: createMemoryStorage(),
+  };
+}

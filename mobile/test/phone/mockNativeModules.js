@@ -1,0 +1,31 @@
+// Only the native libraries are replaced: the app's own adapters run as they do on a phone.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+
+jest.mock('react-native-keychain', () => {
+  let stored = false;
+  return {
+    ...jest.requireActual('../../node_modules/react-native-keychain/src/enums.ts'),
+    getGenericPassword: jest.fn(async () => stored),
+    setGenericPassword: jest.fn(async (username, password) => (stored = { username, password })),
+    resetGenericPassword: jest.fn(async () => (stored = false)),
+  };
+});
+
+// The phone is offline until a test gives `http` an implementation.
+jest.mock('../../src/device/http.js', () => ({
+  http: jest.fn(() => Promise.reject(new Error('Network Error'))),
+}));
