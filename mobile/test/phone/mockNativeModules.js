@@ -12,6 +12,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock.js'),
+);
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({
+  CameraRoll: { saveAsset: jest.fn(async () => ({})) },
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./memoryFiles.js'));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
