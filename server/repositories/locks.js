@@ -1,0 +1,3 @@
+/** Makes other transactions that take the same `name` wait until this one ends, on every server. */
+export const takeLock = (db, name) =>
+  db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
