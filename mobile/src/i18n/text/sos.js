@@ -1,3 +1,3 @@
-export const id = { sos: { button: 'SOS' } };
+export const id = { sos: { button: 'SOS' }, write: { sos: { create: 'SOS' } } };
 
-export const en = { sos: { button: 'SOS' } };
+export const en = { sos: { button: 'SOS' }, write: { sos: { create: 'SOS' } } };
