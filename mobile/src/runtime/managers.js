@@ -2,10 +2,12 @@ import { createOutbox } from '../data/outbox/createOutbox.js';
 import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
+import { createSos } from './sos/createSos.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
 export const MANAGERS = {
   queries: createQueries,
   outbox: (rider) => createOutbox(rider, allWrites),
   account: createAccount,
+  sos: createSos,
 };

@@ -2,8 +2,9 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { connection } from './connection.js';
 import { outbox } from './outbox.js';
 import { session, signedOut } from './session.js';
+import { sos } from './sos.js';
 
-const reduce = combineSlices(connection, outbox, session);
+const reduce = combineSlices(connection, outbox, session, sos);
 
 /** Managers write to the store and screens read it. Signing out empties everything that was the rider's. */
 export const createStore = () =>
