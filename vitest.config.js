@@ -14,7 +14,7 @@ const project = (name, include, options) => ({
 
 export default defineConfig({
   test: {
-    globalSetup: 'server/test/support/database.js',
+    globalSetup: ['scripts/lib/buildForTests.js', 'server/test/support/database.js'],
     silent: 'passed-only',
     projects: [
       project('shared', ['packages/shared/**/*.test.js']),

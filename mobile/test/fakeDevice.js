@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { nearestPlace } from '../../server/geo/places.js';
 import { createMemoryStorage } from './fakes/memoryStorage.js';
 import { createSimulatedClock } from './fakes/simulatedClock.js';
 
@@ -45,6 +46,10 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
     openedUrls,
     openUrl: async (url) => void openedUrls.push(url),
     phoneLanguages: () => [language],
+    places: {
+      nearest: async (point) => nearestPlace(point),
+      nearestName: async (point) => nearestPlace(point)?.name ?? null,
+    },
     serverUrl,
     storage: createMemoryStorage(),
   };

@@ -21,6 +21,12 @@ const STEPS = {
     cwd: 'mobile',
     command: INSTALL,
   },
+  places: {
+    title: 'Building the table of places',
+    inputs: ['scripts/buildPlaces.js', 'scripts/places', 'packages/shared/src/places', 'package-lock.json'],
+    output: 'server/generated/places.json',
+    command: 'node scripts/buildPlaces.js',
+  },
   app: {
     title: 'Building the app for browsers',
     inputs: [

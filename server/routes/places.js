@@ -1,1 +1,14 @@
-export const placesHandlers = [];
+import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { contract } from '@cyclist-safety/shared/contract';
+import { nearestPlace } from '../geo/places.js';
+import { handle } from './handle.js';
+
+const { places } = contract;
+
+export const placesHandlers = [
+  handle(places.reverse, (ctx, { query }) => {
+    const place = nearestPlace(query);
+    if (!place) throw new ApiError(404, 'outside_indonesia', 'This point is outside Indonesia');
+    return place;
+  }),
+];

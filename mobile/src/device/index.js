@@ -6,5 +6,6 @@ export { keychain } from './keychain.js';
 export { network } from './network.js';
 export { openUrl } from './openUrl.js';
 export { phoneLanguages } from './phoneLanguages.js';
+export { places } from './places.js';
 export { serverUrl } from './serverUrl.js';
 export { storage } from './storage.js';
