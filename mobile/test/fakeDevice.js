@@ -1,5 +1,7 @@
 import axios from 'axios';
 import { nearestPlace } from '../../server/geo/places.js';
+import { createFakeLocation } from './fakes/fakeLocation.js';
+import { createFakeHaptics, createFakeNotifications } from './fakes/fakeNotifications.js';
 import { createMemoryStorage } from './fakes/memoryStorage.js';
 import { createSimulatedClock } from './fakes/simulatedClock.js';
 
@@ -33,6 +35,7 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
   return {
     appState: { ...appState, isInFront: appState.isOn },
     clock,
+    haptics: createFakeHaptics(),
     http: (request) =>
       serverUrl && network.isOn()
         ? axios({ ...request, baseURL: serverUrl, proxy: false })
@@ -42,7 +45,9 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
       write: async (value) => void (secret = value),
       clear: async () => void (secret = null),
     },
+    location: createFakeLocation(clock),
     network,
+    notifications: createFakeNotifications(),
     openedUrls,
     openUrl: async (url) => void openedUrls.push(url),
     phoneLanguages: () => [language],

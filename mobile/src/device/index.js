@@ -1,9 +1,12 @@
 // What the runtime may use of the phone. Tests pass `test/fakeDevice.js` in its place.
 export { appState } from './appState.js';
 export { clock } from './clock.js';
+export { haptics } from './haptics.js';
 export { http } from './http.js';
 export { keychain } from './keychain.js';
+export { location } from './location.js';
 export { network } from './network.js';
+export { notifications } from './notifications.js';
 export { openUrl } from './openUrl.js';
 export { phoneLanguages } from './phoneLanguages.js';
 export { places } from './places.js';

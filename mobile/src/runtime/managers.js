@@ -2,6 +2,7 @@ import { createOutbox } from '../data/outbox/createOutbox.js';
 import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
+import { createLocator } from './locator.js';
 import { createSos } from './sos/createSos.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
@@ -9,5 +10,6 @@ export const MANAGERS = {
   queries: createQueries,
   outbox: (rider) => createOutbox(rider, allWrites),
   account: createAccount,
+  locator: createLocator,
   sos: createSos,
 };

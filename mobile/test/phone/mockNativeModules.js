@@ -1,5 +1,6 @@
 // Only the native libraries are replaced: the app's own adapters run as they do on a phone.
 import 'react-native-gesture-handler/jestSetup';
+import './mockLocationModules.js';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),

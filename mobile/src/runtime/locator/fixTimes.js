@@ -1,0 +1,22 @@
+const TOLERANCE_MS = 2000;
+
+/**
+ * Returns a function that puts a fix's time on the phone's clock. Satellites and a phone set by hand can be
+ * hours apart, which would make every fix look old, or new for ever. A lag that stays the same from one fix to
+ * the next is such a difference. A cached fix, or a batch delivered after a freeze, keeps its true age.
+ */
+export function createFixTimes(clock) {
+  let skewMs = 0;
+  let previous = null;
+
+  return (fix) => {
+    const now = clock.now();
+    const lagMs = now - fix.t;
+    const isSteady =
+      previous && Math.abs(lagMs - previous.lagMs) < Math.min(TOLERANCE_MS, (fix.t - previous.t) / 2);
+    const isAhead = lagMs < skewMs - TOLERANCE_MS;
+    if (isAhead || (isSteady && lagMs > skewMs + TOLERANCE_MS)) skewMs = lagMs;
+    previous = { t: fix.t, lagMs };
+    return skewMs === 0 ? fix : { ...fix, t: fix.t + skewMs };
+  };
+}
