@@ -3,6 +3,7 @@ import { nearestPlace } from '../../server/geo/places.js';
 import { createFakeLocation } from './fakes/fakeLocation.js';
 import { createFakeHaptics, createFakeNotifications } from './fakes/fakeNotifications.js';
 import { createMemoryStorage } from './fakes/memoryStorage.js';
+import { createFakePhotoLibrary } from './fakes/photoLibrary.js';
 import { createSimulatedClock } from './fakes/simulatedClock.js';
 
 function createSwitch({ reportsAtFirst }) {
@@ -33,6 +34,7 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
   let secret = null;
 
   return {
+    ...createFakePhotoLibrary(),
     appState: { ...appState, isInFront: appState.isOn },
     clock,
     haptics: createFakeHaptics(),

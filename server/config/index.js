@@ -36,6 +36,12 @@ const environment = z.object({
   MAIL_FROM: email.optional(),
   SMPP_URL: urlOf('smpp', 'ssmpp').optional(),
   SMS_SENDER: z.string().max(15).default('CyclistSOS'),
+  S3_URL: urlOf('http', 'https')
+    .regex(
+      /^\w+:\/\/[^:@/]+:[^@/]+@[^/]+\/[\w.-]+\/?(\?|$)/,
+      'must look like https://ACCESS_KEY:SECRET_KEY@host/bucket',
+    )
+    .optional(),
   YANDEX_MAPS_JS_KEY: z.string().optional(),
   TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
   MIGRATE_ON_START: z.stringbool().default(true),
@@ -74,6 +80,7 @@ export function loadConfig(variables) {
     mailFrom: env.MAIL_FROM,
     smppUrl: env.SMPP_URL,
     smsSender: env.SMS_SENDER,
+    s3Url: env.S3_URL,
     browserMapKey: env.YANDEX_MAPS_JS_KEY ?? null,
     tokenSecret: env.TOKEN_SECRET,
     migrateOnStart: env.MIGRATE_ON_START,

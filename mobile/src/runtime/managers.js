@@ -3,6 +3,8 @@ import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
 import { createLocator } from './locator.js';
+import { createPhotoCache } from './media/photoCache.js';
+import { createUploads } from './media/uploads.js';
 import { createSos } from './sos/createSos.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
@@ -12,4 +14,6 @@ export const MANAGERS = {
   account: createAccount,
   locator: createLocator,
   sos: createSos,
+  uploads: createUploads,
+  photoCache: createPhotoCache,
 };

@@ -3,6 +3,7 @@ import { formatPhone } from '@cyclist-safety/shared/schemas/address';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -57,6 +58,16 @@ export function SettingsScreen({ navigation }) {
           onPress={open('Unsent')}
         />
       </Card>
+      {user.role === 'admin' && (
+        <Card>
+          <ListRow
+            icon={ShieldCheck}
+            title={t('admin.title')}
+            hint={t('admin.hint')}
+            onPress={open('Admin')}
+          />
+        </Card>
+      )}
       <Card title={t('settings.language')}>
         <ChipChoice
           label={t('settings.language')}

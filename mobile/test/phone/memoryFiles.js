@@ -14,3 +14,9 @@ export const readdir = async (folder) => [
   ...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
 ];
 export const unlink = jest.fn(async (path) => [path, ...under(path)].forEach((gone) => files.delete(gone)));
+export const exists = async (path) => files.has(path);
+export async function moveFile(uri, path) {
+  const from = uri.replace('file://', '');
+  files.set(path, files.get(from));
+  files.delete(from);
+}

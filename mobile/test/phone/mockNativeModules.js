@@ -21,6 +21,7 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn(async () => ({})) },
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./memoryFiles.js'));
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 

@@ -152,6 +152,7 @@ export function createOutbox(rider, writes) {
     },
     sendAgain: (entry) => runLane(laneOf(put({ ...entry, status: 'queued' }))),
     discard: (entry) => erase(entry).then(() => forget(entry)),
+    isLoaded: () => isLoaded,
     hasQueued: (lane) => queued().some((entry) => laneOf(entry) === lane),
   };
 }

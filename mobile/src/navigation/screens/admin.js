@@ -1,1 +1,5 @@
-export const adminScreens = {};
+import { AdminScreen } from '../../screens/AdminScreen.js';
+
+export const adminScreens = {
+  Admin: { path: 'admin', getComponent: () => AdminScreen },
+};

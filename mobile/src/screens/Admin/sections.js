@@ -1,0 +1,5 @@
+/**
+ * The parts of the Admin screen, in the order reports, hazards, events, lessons. Each is the body of a
+ * `<Screen scroll={false}>`, and is named by the text `admin.section.<name>`.
+ */
+export const ADMIN_SECTIONS = {};
