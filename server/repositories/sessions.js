@@ -23,7 +23,8 @@ export const markGenerationSeen = (db, id, generation) =>
 
 export const findSessionUser = (db, id) =>
   db.one(
-    `SELECT u.id, u.phone, u.email, u.display_name, u.region_code, u.language, u.created_at, s.seen_generation
+    `SELECT u.id, u.phone, u.email, u.display_name, u.region_code, u.language, u.created_at, u.privacy_key,
+       s.seen_generation
      FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1 AND u.deleted_at IS NULL`,
     [id],
   );

@@ -5,6 +5,7 @@ import { createAccount } from './account.js';
 import { createLocator } from './locator.js';
 import { createPhotoCache } from './media/photoCache.js';
 import { createUploads } from './media/uploads.js';
+import { createRides } from './rides/createRides.js';
 import { createSos } from './sos/createSos.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
@@ -12,6 +13,7 @@ export const MANAGERS = {
   queries: createQueries,
   outbox: (rider) => createOutbox(rider, allWrites),
   account: createAccount,
+  rides: createRides,
   locator: createLocator,
   sos: createSos,
   uploads: createUploads,

@@ -13,6 +13,8 @@ const user = z.object({
   email: z.string().nullable(),
   language,
   createdAt: timestamp,
+  /** Lets the phone hide the ends of the rider's lines just as the server does. */
+  privacyKey: z.string(),
 });
 
 export const contactInput = z.object({

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
+import { dateRide, measureRide } from '@cyclist-safety/shared/calc/ride';
+import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
+import { z } from 'zod';
+import { nearestPlace } from '../geo/places.js';
+import { inTransaction } from '../lib/context.js';
+import { idTaken, notFound } from '../lib/errors.js';
+import { readCursor, toPage } from '../lib/paging.js';
+import {
+  deleteRide,
+  findDeletedRide,
+  findRide,
+  findRides,
+  findTrack,
+  insertRide,
+} from '../repositories/rides.js';
+
+const historyPosition = z.tuple([timestamp, id]);
+
+async function describeRide(ctx, user, input) {
+  const { start, ...measured } = measureRide(input);
+  const regionCode = (start && nearestPlace(start)?.regionCode) ?? null;
+  const ride = { ...input, ...measured, id: input.id ?? randomUUID(), userId: user.id, regionCode };
+  return { ...ride, ...dateRide(ride, regionCode ?? user.regionCode, ctx.clock.now()) };
+}
+
+export async function saveRide(ctx, user, input) {
+  const ride = await describeRide(ctx, user, input);
+  return inTransaction(ctx, async (ctx) => {
+    await insertRide(ctx.db, ride);
+    // Only after the insert, which waits for a deletion that is under way.
+    const deleted = await findDeletedRide(ctx.db, ride.id);
+    if (deleted?.userId === user.id) throw new ApiError(410, 'ride_deleted', 'This ride has been deleted');
+    const saved = await findRide(ctx.db, user.id, ride.id);
+    if (deleted || !saved) throw idTaken();
+    return saved;
+  });
+}
+
+export async function listRides(ctx, user, { cursor, limit }) {
+  const rides = await findRides(ctx.db, user.id, readCursor(cursor, historyPosition) ?? [], limit + 1);
+  return toPage(rides, limit, (ride) => [ride.startedAt, ride.id]);
+}
+
+export async function readRide(ctx, user, rideId, trackForm) {
+  const ride = await findRide(ctx.db, user.id, rideId);
+  if (!ride) throw notFound('ride');
+  if (trackForm === 'none') return ride;
+  const { packedPoints, gaps } = await findTrack(ctx.db, rideId);
+  return {
+    ...ride,
+    gaps,
+    ...(trackForm === 'packed' ? { packedPoints } : { points: unpackTrack(packedPoints) }),
+  };
+}
+
+export const removeRide = (ctx, user, rideId) =>
+  inTransaction(ctx, async (ctx) => {
+    if (!(await deleteRide(ctx.db, user.id, rideId))) throw notFound('ride');
+  });
