@@ -1,3 +1,7 @@
-export const id = {};
+export const id = {
+  map: { zoomIn: 'Perbesar peta', zoomOut: 'Perkecil peta' },
+};
 
-export const en = {};
+export const en = {
+  map: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+};

@@ -103,7 +103,7 @@ export function placeNear(table, point) {
   const { index, distanceM } = nearestVillage(table, point);
   const isInside = distanceM <= SURELY_INSIDE_M || table.outline.some((rings) => isInsideRings(point, rings));
   if (!isInside) return null;
-  const { village, district, regency, regionCode } = villageAt(table, index);
+  const { village, district, regency, regionCode, ...centre } = villageAt(table, index);
   const wider = [district, withoutRank(regency)].find((name) => name !== village);
   return {
     name: wider ? `${village}, ${wider}` : village,
@@ -112,6 +112,7 @@ export function placeNear(table, point) {
     regency,
     regionCode,
     timeZone: zoneOfRegion(regionCode).iana,
+    centre,
     distanceM: Math.round(distanceM),
   };
 }

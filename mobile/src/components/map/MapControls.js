@@ -1,0 +1,42 @@
+import { scaleBarOf } from '@cyclist-safety/shared/map/camera';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTone } from '../../theme/Tone.js';
+import { IconButton } from '../Button.js';
+import { Stack } from '../Stack.js';
+import { Text } from '../Text.js';
+
+const THUMBNAIL_PX = 140;
+
+export function ScaleBar({ camera, size }) {
+  const tone = useTone();
+  if (Math.min(size.width, size.height) < THUMBNAIL_PX) return null;
+  const { label, widthPx } = scaleBarOf(camera);
+  return (
+    <View aria-hidden testID="map-scale" style={styles.scale}>
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      <View style={[styles.bar, { width: widthPx, borderColor: tone.muted }]} />
+    </View>
+  );
+}
+
+export const ZoomButtons = memo(function ZoomButtons({ onZoom }) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap={6} style={styles.zoom}>
+      <IconButton icon={Plus} label={t('map.zoomIn')} onPress={() => onZoom(2)} />
+      <IconButton icon={Minus} label={t('map.zoomOut')} onPress={() => onZoom(0.5)} />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  scale: { position: 'absolute', left: 16, bottom: 10, pointerEvents: 'none' },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+  zoom: { position: 'absolute', top: 12, right: 12 },
+});

@@ -1,0 +1,72 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { mapBases } from '../../theme/mapColors.js';
+import { Tone } from '../../theme/Tone.js';
+import { ScaleBar, ZoomButtons } from './MapControls.js';
+import { PlainMap } from './PlainMap.js';
+import { useCamera } from './useCamera.js';
+
+const NONE = [];
+
+/**
+ * The app's map. It needs a size from `style`, and shows `center` with `spanM` across, or else all of `fit`.
+ * It is framed again when those change in value, or when `viewKey` does.
+ *
+ * - `lines`: `{id, points, color, width?, dashed?}`. Keep a line's `points` array, and it is not worked out again.
+ * - `areas`: `{id, rings, color, dashed?}`, with rings of `{lat, lng}`; those after the first are holes.
+ * - `pins`: `{id, lat, lng, color, shape?, text?, label?, hollow?, selected?}`. Screen readers get the `label`.
+ *
+ * A tap on an overlay calls `onSelect(id)`, and any other `onPress(point)`. Given both, only pins are selected.
+ * `onViewChange([west, south, east, north])` follows each move. Children lie over the map.
+ */
+export function MapView({
+  dark,
+  style,
+  label,
+  interactive,
+  fit,
+  center,
+  spanM,
+  viewKey,
+  lines = NONE,
+  areas = NONE,
+  pins = NONE,
+  onViewChange,
+  children,
+  ...listeners
+}) {
+  const { t } = useTranslation();
+  const [size, setSize] = useState(null);
+  const view = useCamera({ size, fit, center, spanM, viewKey, onViewChange });
+  const overlays = useMemo(() => ({ lines, areas, pins }), [lines, areas, pins]);
+  const base = mapBases[dark ? 'dark' : 'light'];
+
+  // A browser reports a covered screen as having no size, which must not lose the rider's place.
+  function measure({ nativeEvent: { layout } }) {
+    const [width, height] = [Math.round(layout.width), Math.round(layout.height)];
+    if (width && height && (width !== size?.width || height !== size?.height)) setSize({ width, height });
+  }
+
+  return (
+    <Tone dark={dark}>
+      <View
+        role="group"
+        aria-label={label ?? t('tabs.map')}
+        onLayout={measure}
+        style={[styles.frame, { backgroundColor: base.ground }, style]}
+      >
+        {view.camera && (
+          <>
+            <PlainMap {...{ view, size, overlays, base, interactive, listeners }} />
+            <ScaleBar camera={view.camera} size={size} />
+            {interactive && <ZoomButtons onZoom={view.zoom} />}
+          </>
+        )}
+        {children}
+      </View>
+    </Tone>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden', userSelect: 'none' } });
