@@ -1,2 +1,4 @@
+import { pushSocket } from './pushSocket.js';
+
 /** Each is `{path, open(ctx, socket, params)}`, where `params` are the named groups of the `path` pattern. */
-export const socketRoutes = [];
+export const socketRoutes = [pushSocket];
