@@ -27,6 +27,14 @@ const STEPS = {
     output: 'server/generated/places.json',
     command: 'node scripts/buildPlaces.js',
   },
+  pages: {
+    title: 'Building the public pages',
+    inputs: ['web/src', 'web/vite.config.js', 'packages/shared/src', 'package-lock.json'],
+    output: 'web/dist/live/index.html',
+    cwd: 'web',
+    command: 'npx vite build --logLevel warn',
+    env: { NODE_ENV: 'production' },
+  },
   app: {
     title: 'Building the app for browsers',
     inputs: [

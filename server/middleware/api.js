@@ -4,11 +4,13 @@ import { listProblems } from '@cyclist-safety/shared/schemas/problems';
 import express from 'express';
 import { invalidInput, unauthorized } from '../lib/errors.js';
 import { spendOrRefuse } from '../lib/rateLimit.js';
-import { authenticate } from '../services/sessions.js';
+import { authenticate, readAccessToken } from '../services/sessions.js';
+
+const bearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
 async function admit(ctx, { access }, req) {
   if (access === 'public') return null;
-  const token = /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+  const token = bearerToken(req);
   if (!token && access === 'optional') return null;
   if (!token) throw unauthorized();
   const user = await authenticate(ctx, token);
@@ -31,18 +33,21 @@ function languageOf(req, user) {
 
 /** Mounts each handler behind the access rule, rate limit and schemas that the contract gives it. */
 export function mountApi(app, ctx, handlers) {
-  for (const { endpoint, run } of handlers) {
+  for (const { endpoint, run, checksSession } of handlers) {
     // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
     const readJson = promisify(express.json({ limit: endpoint.bodyLimitBytes, type: () => true }));
 
     app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
       res.setHeader('Cache-Control', 'no-store');
-      const user = await admit(ctx, endpoint, req);
+      res.setHeader('X-Robots-Tag', 'noindex');
+      const session = checksSession ? readAccessToken(ctx, bearerToken(req)) : null;
+      const user = session ? null : await admit(ctx, endpoint, req);
       if (endpoint.rateLimit)
         await spendOrRefuse(ctx.db, `${endpoint.id}:${user?.id ?? req.ip}`, endpoint.rateLimit);
       if (endpoint.body) await readJson(req, res);
       const result = await run(ctx, {
         user,
+        session,
         params: parse(endpoint.params, req.params),
         query: parse(endpoint.query, req.query),
         body: parse(endpoint.body, req.body),

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-const CHANNEL = 'cyclist_safety';
+export const CHANNEL = 'cyclist_safety';
 
 /** Announced when the bus is back after an outage: messages may have been missed, so read afresh. */
 export const BUS_GAP = 'gap';

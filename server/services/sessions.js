@@ -44,15 +44,22 @@ const renewal = ({ clock }) => ({ now: clock.iso(), expiresAt: clock.iso(IDLE_SE
 export const openSession = async (ctx, userId) =>
   issueTokens(ctx, await insertSession(ctx.db, { userId, ...renewal(ctx) }));
 
-/** The rider whose access token this is. */
-export async function authenticate(ctx, accessToken) {
+/** The session that a valid access token names. It may have ended since. */
+export function readAccessToken(ctx, accessToken) {
   const { sessionId, generation } = readToken(ctx, accessToken, 'access');
+  return { sessionId, generation };
+}
+
+export async function findRider(ctx, { sessionId, generation }) {
   const found = await findSessionUser(ctx.db, sessionId);
   if (!found) throw unauthorized();
   const { seenGeneration, ...user } = found;
   if (seenGeneration < generation) await markGenerationSeen(ctx.db, sessionId, generation);
   return withRole(ctx, user);
 }
+
+/** The rider whose access token this is. */
+export const authenticate = async (ctx, accessToken) => findRider(ctx, readAccessToken(ctx, accessToken));
 
 // A rider can lose the reply and then ride for hours without signal. That must not sign them out, so the
 // previous token stays good until the new pair has been used, and for the grace period in any case.

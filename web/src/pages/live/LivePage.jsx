@@ -1,0 +1,66 @@
+import { isPrecise } from '@cyclist-safety/shared/calc/fix';
+import { formatCoordinate } from '@cyclist-safety/shared/calc/geo';
+import { TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
+import { mapLink } from '@cyclist-safety/shared/text/sosMessage';
+import { useFormat, useText } from '../../ui/language.js';
+import { MessagePage, Page, WaitingPage } from '../../ui/Page.jsx';
+import { assessShare } from './assessShare.js';
+import { CutOffBanner, SilenceBanner, SosBanner } from './Banners.jsx';
+import * as texts from './text.js';
+import { useShare } from './useShare.js';
+
+function Position({ position, isFresh, timeOf }) {
+  const text = useText(texts);
+  const format = useFormat();
+  return (
+    <>
+      <section className="card">
+        <h2 className="overline">
+          {isFresh ? text.position : text.lastPosition} · {timeOf(position.at)}
+        </h2>
+        <p className="figure">{`${formatCoordinate(position.lat)}, ${formatCoordinate(position.lng)}`}</p>
+        {position.place && <p>{text.near(position.place)}</p>}
+        {!isPrecise(position) && (
+          <p className="tag warning">{text.accuracy(format.distance(position.accuracyM))}</p>
+        )}
+      </section>
+      <a className="button" href={mapLink(position)} target="_blank" rel="noreferrer">
+        {text.openMap}
+      </a>
+    </>
+  );
+}
+
+export function LivePage({ linkId }) {
+  const text = useText(texts);
+  const format = useFormat();
+  const { view, now, isCutOff } = useShare(linkId);
+  if (!view) return <WaitingPage hasFailed={isCutOff} />;
+  if (!view.active) return <MessagePage title={text.endedTitle} message={text.ended} />;
+
+  const { position, ageSec, isFresh, silence } = assessShare(view, now);
+  const name = view.riderName ?? text.someone;
+  const needsHelp = Boolean(view.sos) && !view.sos.resolvedAt;
+  const timeOf = (time) => format.time(time, TIME_ZONES[view.zoneLabel]);
+  const describeAge = isFresh ? text.fresh : text.stale;
+
+  return (
+    <Page
+      title={needsHelp ? text.sosTitle(name) : text.title}
+      banner={
+        <>
+          {view.sos && <SosBanner sos={view.sos} hasPosition={Boolean(position)} {...{ name, timeOf }} />}
+          {isCutOff && <CutOffBanner />}
+          {silence && <SilenceBanner isAdvised={needsHelp} {...{ silence, name, timeOf }} />}
+        </>
+      }
+    >
+      <h1>{name}</h1>
+      <p className={isFresh ? 'tag success' : 'tag'}>
+        {position ? describeAge(format.duration(ageSec)) : text.waiting}
+      </p>
+      {position && <Position {...{ position, isFresh, timeOf }} />}
+      <p className="muted small">{text.expires(timeOf(view.expiresAt))}</p>
+    </Page>
+  );
+}
