@@ -31,3 +31,5 @@ CREATE TABLE name_keys (
 CREATE INDEX name_keys_user ON name_keys (user_id);
 CREATE INDEX name_keys_anywhere ON name_keys (key, user_id) INCLUDE (shared_length);
 CREATE INDEX name_keys_in_region ON name_keys (region_code, key, user_id) INCLUDE (shared_length);
+
+CREATE INDEX rides_together ON rides (collab_group_id) WHERE collab_group_id IS NOT NULL;

@@ -14,7 +14,7 @@ CREATE TABLE ride_totals (
   ride_count integer NOT NULL,
   distance_m bigint NOT NULL,
   moving_sec bigint NOT NULL,
-  longest_ride_m integer NOT NULL,
+  longest_ride_m bigint NOT NULL,
   full_ride_count integer NOT NULL,
   together_count integer NOT NULL
 );

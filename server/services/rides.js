@@ -8,14 +8,9 @@ import { nearestPlace } from '../geo/places.js';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
 import { readCursor, toPage } from '../lib/paging.js';
-import {
-  deleteRide,
-  findDeletedRide,
-  findRide,
-  findRides,
-  findTrack,
-  insertRide,
-} from '../repositories/rides.js';
+import { deleteRide, findDeletedRide, findRide, findRides, findTrack } from '../repositories/rides.js';
+import { insertWithCopies, withCoRiders } from './coRiders.js';
+import { recountRides } from './rideCounts.js';
 
 const historyPosition = z.tuple([timestamp, id]);
 
@@ -29,13 +24,14 @@ async function describeRide(ctx, user, input) {
 export async function saveRide(ctx, user, input) {
   const ride = await describeRide(ctx, user, input);
   return inTransaction(ctx, async (ctx) => {
-    await insertRide(ctx.db, ride);
+    const riderIds = await insertWithCopies(ctx, user, ride);
     // Only after the insert, which waits for a deletion that is under way.
     const deleted = await findDeletedRide(ctx.db, ride.id);
     if (deleted?.userId === user.id) throw new ApiError(410, 'ride_deleted', 'This ride has been deleted');
     const saved = await findRide(ctx.db, user.id, ride.id);
     if (deleted || !saved) throw idTaken();
-    return saved;
+    await recountRides(ctx, riderIds);
+    return withCoRiders(ctx, saved);
   });
 }
 
@@ -45,8 +41,9 @@ export async function listRides(ctx, user, { cursor, limit }) {
 }
 
 export async function readRide(ctx, user, rideId, trackForm) {
-  const ride = await findRide(ctx.db, user.id, rideId);
-  if (!ride) throw notFound('ride');
+  const found = await findRide(ctx.db, user.id, rideId);
+  if (!found) throw notFound('ride');
+  const ride = await withCoRiders(ctx, found);
   if (trackForm === 'none') return ride;
   const { packedPoints, gaps } = await findTrack(ctx.db, rideId);
   return {
@@ -59,4 +56,5 @@ export async function readRide(ctx, user, rideId, trackForm) {
 export const removeRide = (ctx, user, rideId) =>
   inTransaction(ctx, async (ctx) => {
     if (!(await deleteRide(ctx.db, user.id, rideId))) throw notFound('ride');
+    await recountRides(ctx, [user.id]);
   });

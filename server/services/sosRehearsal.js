@@ -3,6 +3,7 @@ import { testMessage } from '@cyclist-safety/shared/text/sosMessage';
 import { spendOrRefuse } from '../lib/rateLimit.js';
 import { findContact } from '../repositories/contacts.js';
 import { recordRehearsal } from '../repositories/sos.js';
+import { awardAchievements } from './achievements.js';
 import { addressesOf } from './pushGateway.js';
 import { handOver } from './sosDelivery.js';
 
@@ -25,5 +26,6 @@ export async function sendTestMessage(ctx, user) {
     }),
   );
   await recordRehearsal(ctx.db, user.id, ctx.clock.iso());
+  await awardAchievements(ctx, user.id);
   return { recipients };
 }

@@ -3,6 +3,7 @@ import { countPackedPoints, packTrack, unpackTrack } from '../calc/packedTrack.j
 import { TIME_ZONES } from '../constants/regions.js';
 import { id, latitude, line, longitude, timestamp } from './common.js';
 import { problem } from './problems.js';
+import { namedRider } from './social.js';
 
 const MAX_POINTS = 200_000;
 const MAX_CHUNKS = 200;
@@ -92,6 +93,8 @@ export const ride = z.object({
   collabGroupId: id.nullable(),
   taggedBy: id.nullable(),
   taggedByName: z.string().nullable(),
+  /** Left out of lists. */
+  coRiders: z.array(namedRider).optional(),
   status: z.literal('saved').default('saved'),
   synced: z.boolean().default(true),
   localDate: z.string(),

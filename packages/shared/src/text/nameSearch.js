@@ -1,0 +1,54 @@
+const MAX_KEY_LENGTH = 64;
+const REORDERED_WORD_COUNT = 5;
+const MIN_LENGTH_FOR_TYPO = 4;
+const TYPEABLE = [...'abcdefghijklmnopqrstuvwxyz '];
+
+const wordsOf = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'’‘ʼ`]/gu, '')
+    .match(/[\p{L}\p{N}]+|\p{So}/gu) ?? [];
+
+const toKey = (words) => [...words.join(' ')].slice(0, MAX_KEY_LENGTH).join('');
+
+/** Text without case, accents or punctuation, in the form of a name's keys. */
+export const searchPrefix = (typed) => toKey(wordsOf(typed));
+
+/** The ways a search may begin a name, sorted: with any of its words, and then any other. */
+export function nameKeys(name) {
+  const words = wordsOf(name);
+  const keys = words.flatMap((word, first) => {
+    const others = words.filter((_, index) => index !== first);
+    const seconds = first < REORDERED_WORD_COUNT ? others.slice(0, REORDERED_WORD_COUNT - 1).keys() : [];
+    return [first, ...seconds].map((second) => toKey([word, ...others.slice(second)]));
+  });
+  return keys.sort().filter((key, index) => !keys[index + 1]?.startsWith(key));
+}
+
+/** What `prefix` would be with one letter dropped, added, changed or swapped. None begins another. */
+export function typoPrefixes(prefix) {
+  const letters = [...prefix];
+  if (letters.length < MIN_LENGTH_FOR_TYPO) return [];
+  const edits = letters.flatMap((letter, index) => {
+    const before = letters.slice(0, index).join('');
+    const [next = '', ...rest] = letters.slice(index + 1);
+    const after = next + rest.join('');
+    return [
+      before + after,
+      before + next + letter + rest.join(''),
+      ...TYPEABLE.flatMap((other) => [before + other + after, before + other + letter + after]),
+    ];
+  });
+  const shortest = [];
+  for (const edit of edits.sort()) {
+    if (!shortest.length || !edit.startsWith(shortest.at(-1))) shortest.push(edit);
+  }
+  return shortest;
+}
+
+/** For lists held on the phone: whether each typed word begins one of the name's. */
+export function nameMatches(name, typed) {
+  const words = wordsOf(name);
+  return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start)));
+}

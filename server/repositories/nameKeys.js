@@ -1,0 +1,29 @@
+import { HIDDEN_IDS } from './riders.js';
+
+export async function replaceNameKeys(db, { id, regionCode }, rows) {
+  await db.query('DELETE FROM name_keys WHERE user_id = $1', [id]);
+  await db.query(
+    `INSERT INTO name_keys (user_id, region_code, key, shared_length)
+     SELECT $1, $2, * FROM unnest($3::text[], $4::integer[])`,
+    [id, regionCode, rows.map((row) => row.key), rows.map((row) => row.sharedLength)],
+  );
+}
+
+/**
+ * The first `limit` other riders with a key that starts with one of `prefixes`, in one region or all. The
+ * prefixes take turns, so that one common name cannot crowd out the other readings of a typo.
+ */
+export async function findIdsByPrefix(db, viewerId, { prefixes, regionCode, limit }) {
+  const rows = await db.query(
+    `SELECT user_id FROM unnest($2::text[]) AS prefix, LATERAL (
+       SELECT user_id, key, row_number() OVER (ORDER BY key, user_id ROWS UNBOUNDED PRECEDING) AS turn
+       FROM name_keys
+       WHERE key >= prefix AND key < prefix || chr(1114111) AND shared_length < length(prefix)
+         ${regionCode ? 'AND region_code = $4' : ''} AND user_id <> $1 AND user_id NOT IN (${HIDDEN_IDS})
+       ORDER BY key, user_id LIMIT $3
+     ) AS found
+     GROUP BY user_id ORDER BY min(turn), user_id LIMIT $3`,
+    [viewerId, prefixes, limit, ...(regionCode ? [regionCode] : [])],
+  );
+  return rows.map((row) => row.userId);
+}

@@ -1,0 +1,53 @@
+import { rideTotals } from '@cyclist-safety/shared/calc/rideTotals';
+import { standingDates } from '@cyclist-safety/shared/calc/streak';
+import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
+import { z } from 'zod';
+import { readCursor, toPage } from '../lib/paging.js';
+import { findAchievements } from '../repositories/achievements.js';
+import { findAllFollowees, findSuggestions } from '../repositories/acquaintances.js';
+import { countFollows, findListedRiders } from '../repositories/riderLists.js';
+import { findRideTotals } from '../repositories/rideTotals.js';
+import { requireVisibleRider } from './follows.js';
+import { readStreak, todayIn } from './streaks.js';
+
+const SUGGESTION_COUNT = 20;
+
+const listPosition = z.tuple([timestamp.endsWith('Z'), id]);
+
+// The exact moment would tell others when a rider gets home, and which approved hazard they reported.
+const toDayOnly = (earned) => ({ ...earned, earnedAt: new Date(earned.earnedAt.slice(0, 10)).toISOString() });
+
+export async function readRiderProfile(ctx, user, riderId) {
+  const rider = await requireVisibleRider(ctx, user, riderId);
+  const [counts, totals, streak, achievements] = await Promise.all([
+    countFollows(ctx.db, riderId),
+    findRideTotals(ctx.db, riderId),
+    readStreak(ctx, rider),
+    findAchievements(ctx.db, riderId),
+  ]);
+  return {
+    ...rider,
+    ...counts,
+    totals: totals ?? rideTotals([]),
+    streak,
+    achievements: riderId === user.id ? achievements : achievements.map(toDayOnly),
+  };
+}
+
+/** A page of `ownerId`'s `followers`, `following` or `blocked`. */
+export async function listRiders(ctx, user, { list, ownerId, cursor, limit }) {
+  const after = readCursor(cursor, listPosition);
+  await requireVisibleRider(ctx, user, ownerId);
+  const riders = await findListedRiders(ctx.db, user.id, { list, ownerId, after, limit: limit + 1 });
+  return toPage(riders, limit, (rider) => [rider.listedAt, rider.id]);
+}
+
+export const listTaggable = async (ctx, user) => ({
+  items: await findAllFollowees(ctx.db, user.id),
+  nextCursor: null,
+});
+
+export async function suggestRiders(ctx, user) {
+  const dates = standingDates(todayIn(ctx, user.regionCode));
+  return { items: await findSuggestions(ctx.db, user, { dates, limit: SUGGESTION_COUNT }), nextCursor: null };
+}

@@ -1,0 +1,36 @@
+import { nameKeys, searchPrefix, typoPrefixes } from '@cyclist-safety/shared/text/nameSearch';
+import { z } from 'zod';
+import { readCursor, toPage } from '../lib/paging.js';
+import { findIdsByPrefix } from '../repositories/nameKeys.js';
+import { findVisibleRiders } from '../repositories/riders.js';
+
+const MAX_RESULTS = 500;
+
+function sharedLength([...letters], [...previous]) {
+  return letters.findIndex((letter, index) => letter !== previous[index]);
+}
+
+export const nameKeyRows = (name) =>
+  nameKeys(name).map((key, index, keys) => ({ key, sharedLength: sharedLength(key, keys[index - 1] ?? '') }));
+
+/** Names as typed come before near misses, and within each the rider's own region comes first. */
+async function findBestIds(ctx, user, prefix, limit) {
+  const ids = new Set();
+  for (const prefixesOf of [(exact) => [exact], typoPrefixes]) {
+    if (ids.size >= limit) break;
+    const search = { prefixes: prefixesOf(prefix), limit };
+    for (const regionCode of new Set([user.regionCode, null])) {
+      if (ids.size >= limit) break;
+      for (const id of await findIdsByPrefix(ctx.db, user.id, { ...search, regionCode })) ids.add(id);
+    }
+  }
+  return [...ids].slice(0, limit);
+}
+
+export async function searchRiders(ctx, user, { q, cursor, limit }) {
+  const offset = readCursor(cursor, z.int().min(0).max(MAX_RESULTS)) ?? 0;
+  const prefix = searchPrefix(q);
+  const ids = prefix ? await findBestIds(ctx, user, prefix, Math.min(offset + limit + 1, MAX_RESULTS)) : [];
+  const { items, nextCursor } = toPage(ids.slice(offset), limit, () => offset + limit);
+  return { items: await findVisibleRiders(ctx.db, user.id, items), nextCursor };
+}
