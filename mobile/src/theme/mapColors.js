@@ -3,6 +3,3 @@ export const mapBases = {
   light: { ground: '#EEF1F5', fine: '#E6EAF0', bold: '#D8DEE8', name: '#5F6675' },
   dark: { ground: '#111318', fine: '#181B22', bold: '#242832', name: '#8B91A0' },
 };
-
-/** Each keeps a contrast of 3 with white and with the dark base. */
-export const hazardColors = { accident_prone: '#DC2626', pothole: '#C76A00', safe_path: '#05875F' };

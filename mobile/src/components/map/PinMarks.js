@@ -1,7 +1,7 @@
 import { inkOf, pinStrokes } from '@cyclist-safety/shared/map/looks';
 import { repeatAt } from '@cyclist-safety/shared/map/pinBatches';
 import { Platform } from 'react-native';
-import { Path, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 import { colors } from '../../theme/index.js';
 
 export const MAP_FONT = {
@@ -22,4 +22,11 @@ export const PinMarks = ({ pin, spots }) => (
       </Text>
     ))}
   </>
+);
+
+/** One pin by itself: the square of `boxPx` around it, drawn `size` wide. */
+export const PinIcon = ({ pin, size, boxPx = size }) => (
+  <Svg aria-hidden width={size} height={size} viewBox={`0 0 ${boxPx} ${boxPx}`} style={{ flexShrink: 0 }}>
+    <PinMarks pin={pin} spots={[{ x: boxPx / 2, y: boxPx / 2 }]} />
+  </Svg>
 );

@@ -1,4 +1,5 @@
-import { boundsOf, frameView, panBy, viewBoxOf, zoomBy } from '@cyclist-safety/shared/map/camera';
+import { boundsOf } from '@cyclist-safety/shared/calc/geometry';
+import { frameView, panBy, viewBoxOf, zoomBy } from '@cyclist-safety/shared/map/camera';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 /** Where a map looks: what its props ask for, until the rider moves it. */

@@ -1,5 +1,6 @@
 // A camera is `{x, y, scale}`: its centre on a Mercator world of side 1, and that side's length in pixels.
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../calc/geo.js';
+import { boundsOf } from '../calc/geometry.js';
 
 const TILE_PX = 256;
 const SMALLEST_SCALE = TILE_PX * 2 ** 2;
@@ -66,20 +67,6 @@ export function zoomBy(camera, { width, height }, factor, focus = { x: width / 2
 /** The zoom factor of a wheel event. A trackpad's pinch comes with `ctrlKey` and in far smaller steps. */
 export const wheelFactor = ({ deltaY, deltaMode, ctrlKey }) =>
   2 ** clamp(-deltaY / (deltaMode ? 6 : ctrlKey ? 60 : 240), -1, 1);
-
-/** The `[west, south, east, north]` around points, or null for none. */
-export function boundsOf(points) {
-  if (!points?.length) return null;
-  let [west, south, east, north] = [180, 90, -180, -90];
-  for (let i = 0; i < points.length; i++) {
-    const { lat, lng } = points[i];
-    if (lng < west) west = lng;
-    if (lng > east) east = lng;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-  }
-  return [west, south, east, north];
-}
 
 /** The camera that shows `spanM` across the shorter side around `center`, else all of `bounds`, else Indonesia. */
 export function frameView({ width, height }, { bounds, center, spanM = USUAL_SPAN_M }) {
