@@ -1,28 +1,41 @@
 import { isOnEarth, isPrecise } from './fix.js';
-import { haversineM } from './geo.js';
-
-const KMH_PER_MS = 3.6;
-const GAP_SEC = 30;
+import { dropImpossible } from './track/dropImpossible.js';
+import { dropJumps } from './track/dropJumps.js';
+import { smooth } from './track/smooth.js';
+import { stride } from './track/stride.js';
+import { createTotals } from './track/totals.js';
 
 /**
- * The figures of a track, and the `points` that count towards them. Each of `gaps` is
+ * Turns fixes into a track, one at a time and at a constant cost. `points` and `gaps` only ever grow. They run
+ * some ten fixes behind until `end`, because a fix is judged by those that follow it. Each gap is
  * `{index, startT, endT, distanceM}`: the straight line that ends at `points[index]`.
  */
+export function createTrack() {
+  const totals = createTotals();
+  const filter = dropImpossible(dropJumps(smooth(stride(totals))));
+  let last = null;
+
+  return {
+    points: totals.points,
+    gaps: totals.gaps,
+    figures: totals.figures,
+    /** Tells whether the fix was usable. The usable fixes alone give the same track again. */
+    add(fix) {
+      if (!isOnEarth(fix) || !isPrecise(fix) || fix.t <= last?.t) return false;
+      if (last && (fix.segment ?? 0) !== (last.segment ?? 0)) filter.end();
+      last = fix;
+      filter.add(fix);
+      return true;
+    },
+    /** Ends the current segment. */
+    end: filter.end,
+  };
+}
+
+/** The accepted `points`, the `gaps` and the figures of a whole ride, from the fixes as they were recorded. */
 export function summariseTrack(fixes) {
-  const track = { points: [], distanceM: 0, movingSec: 0, maxKmh: 0, gaps: [] };
-  for (const fix of fixes) {
-    const last = track.points.at(-1);
-    if (!isOnEarth(fix) || !isPrecise(fix) || fix.t <= last?.t) continue;
-    track.points.push(fix);
-    if (!last || last.segment !== fix.segment) continue;
-    const [distanceM, seconds] = [haversineM(last, fix), (fix.t - last.t) / 1000];
-    const kmh = (distanceM / seconds) * KMH_PER_MS;
-    track.distanceM += distanceM;
-    track.maxKmh = Math.max(track.maxKmh, kmh);
-    if (kmh > 1) track.movingSec += seconds;
-    if (seconds > GAP_SEC)
-      track.gaps.push({ index: track.points.length - 1, startT: last.t, endT: fix.t, distanceM });
-  }
-  const avgKmh = track.movingSec && (track.distanceM / track.movingSec) * KMH_PER_MS;
-  return { ...track, distanceM: Math.round(track.distanceM), movingSec: Math.round(track.movingSec), avgKmh };
+  const { add, end, points, gaps, figures } = createTrack();
+  for (const fix of fixes) add(fix);
+  end();
+  return { points, gaps, ...figures() };
 }
