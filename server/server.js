@@ -7,12 +7,14 @@ import { jobKinds } from './jobs/index.js';
 import { startJobRunner } from './jobs/runner.js';
 import { OperatorError } from './lib/errors.js';
 import { serveSockets } from './realtime/sockets.js';
+import { loadBundledModules } from './services/modules.js';
 
 const DRAIN_MS = 10_000;
 
 /** Opens the database, starts background work and listens. `overrides` are those of `openContext`. */
 export async function startServer(config, overrides) {
   const ctx = await openContext({ ...config }, overrides);
+  await loadBundledModules(ctx);
   const httpServer = createServer(createApp(ctx));
   try {
     await once(httpServer.listen(config.port, config.host), 'listening');
