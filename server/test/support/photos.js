@@ -27,3 +27,9 @@ export async function uploadPhoto(client, bytes, fields = {}) {
 /** Every photo and unfinished upload in a server's data folder. */
 export const storedPhotos = ({ dataDir }) =>
   readdirSync(dataDir, { recursive: true }).filter((file) => /^(media\/..|uploads)\/./.test(file));
+
+/** Posts a Story with a photo of its own, and resolves to it. */
+export async function postStory(client, caption = '', picture = undefined) {
+  const { body: media } = await uploadPhoto(client, await drawPhoto(picture).jpeg().toBuffer());
+  return (await client.post('/stories', { mediaKey: media.key, caption })).body;
+}
