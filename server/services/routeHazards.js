@@ -1,8 +1,7 @@
+import { toKm } from '@cyclist-safety/shared/briefing/units';
 import { corridorBoxes, hazardsOnRoute } from '@cyclist-safety/shared/calc/hazardsOnRoute';
 import { nearestPlace } from '../geo/places.js';
 import { findDangersIn } from '../repositories/hazards.js';
-
-const toKm = (metres) => Math.round(metres / 100) / 10;
 
 /** One warning for each approved pothole or accident-prone zone within 30 m of the line, in route order. */
 export async function hazardsAlong(ctx, points) {

@@ -4,6 +4,7 @@ import { decodePolyline } from '../calc/polyline.js';
 import { measureRoute } from '../calc/routeMeasure.js';
 import { DEFAULT_PACE_KMH, FARTHEST_CHECKPOINT_M, MAX_CHECKPOINTS } from '../constants/events.js';
 import { id, latitude, line, longitude, timestamp, typedNumber } from './common.js';
+import { turn } from './planner.js';
 import { problem } from './problems.js';
 import { routeLine } from './routeLine.js';
 
@@ -73,7 +74,7 @@ export const event = eventSummary.extend({
   ...briefing.shape,
   routePolyline: z.string(),
   checkpoints: z.array(checkpoint),
-  turns: z.array(z.looseObject({})),
+  turns: z.array(turn),
   clearedHazardCount: z.int(),
   url: z.string(),
 });
