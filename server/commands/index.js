@@ -9,6 +9,11 @@ const COMMANDS = [
     purpose: 'Serve the API, the app and the public pages',
     run: async (config) => (await import('./serve.js')).serve(config),
   },
+  {
+    usage: 'roads import FILE.osm.pbf',
+    purpose: 'Add an OpenStreetMap extract to the road data',
+    run: async (config, extract) => (await import('./importRoads.js')).importRoads(config, extract),
+  },
 ];
 
 const HELP = [

@@ -1,0 +1,43 @@
+import { decodePolyline, encodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
+import { findMainRoadStretches, nameTurns } from './describe.js';
+import { findDirections } from './directions.js';
+import { openGraph, pointsOfPath } from './graph.js';
+import { findLoop, repeatedM } from './loop.js';
+import { createSafePathMatcher } from './safePaths.js';
+import { createSearch } from './search.js';
+import { drawStreets } from './streets.js';
+
+// Junctions that one request may visit, which is a few seconds of work.
+const MAX_STEPS = 12_000_000;
+
+/** What a planning thread can be asked, on the arrays of a road file. `rates` replace the bicycle profile's. */
+export function createTasks(arrays, rates) {
+  const graph = openGraph(arrays);
+  const search = createSearch(graph, rates);
+  const edgesOf = createSafePathMatcher(graph);
+
+  // Measured on the rounded line, so that distances agree with the client's.
+  function present(path) {
+    const polyline = encodePolyline(pointsOfPath(graph, path));
+    const route = measureRoute(decodePolyline(polyline));
+    return { polyline, lengthM: Math.round(route.lengthM), turns: nameTurns(graph, route) };
+  }
+
+  return {
+    directions({ waypoints, safePaths = [] }) {
+      search.begin(edgesOf(safePaths), MAX_STEPS);
+      return present(findDirections(graph, search, waypoints));
+    },
+    loop({ origin, targetM, variant = 0, safePaths = [] }) {
+      search.begin(edgesOf(safePaths), MAX_STEPS);
+      const path = findLoop(graph, search, { origin, targetM, variant });
+      return { ...present(path), repeatedM: Math.round(repeatedM(path)) };
+    },
+    describe({ polyline }) {
+      const route = measureRoute(decodePolyline(polyline));
+      return { turns: nameTurns(graph, route), mainRoadStretches: findMainRoadStretches(graph, route) };
+    },
+    streets: ({ bbox }) => drawStreets(graph, bbox),
+  };
+}

@@ -1,0 +1,60 @@
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+
+const WORKER_FILE = new URL('./planning/worker.js', import.meta.url);
+// Two cores are left to the server and its database.
+const MAX_WORKERS = Math.max(1, Math.min(4, availableParallelism() - 2));
+
+/** Threads that plan on one shared copy of the road arrays. Each starts when it is first needed. */
+export function createPool(arrays) {
+  const running = new Map();
+  const idle = new Set();
+  const [urgent, ordinary] = [[], []];
+  const unfinished = new Set();
+
+  function startWorker() {
+    const worker = new Worker(WORKER_FILE, { workerData: arrays, execArgv: [] });
+    function settle(outcome) {
+      if (running.has(worker)) outcome(running.get(worker));
+      running.delete(worker);
+      dispatch();
+    }
+    worker.on('message', ({ result, refusal }) => {
+      idle.add(worker);
+      settle((job) => (refusal ? job.reject(new ApiError(...refusal)) : job.resolve(result)));
+    });
+    // A thread that has thrown is gone, and the next job starts another.
+    worker.on('error', (error) => {
+      idle.delete(worker);
+      settle((job) => job.reject(error));
+    });
+    return worker;
+  }
+
+  function dispatch() {
+    while (running.size < MAX_WORKERS && urgent.length + ordinary.length > 0) {
+      const [worker = startWorker()] = idle;
+      const job = urgent.shift() ?? ordinary.shift();
+      idle.delete(worker);
+      running.set(worker, job);
+      worker.postMessage(job.message);
+    }
+  }
+
+  return {
+    run(task, input, { isUrgent } = {}) {
+      const outcome = new Promise((resolve, reject) => {
+        (isUrgent ? urgent : ordinary).push({ message: { task, input }, resolve, reject });
+      }).finally(() => unfinished.delete(outcome));
+      unfinished.add(outcome);
+      dispatch();
+      return outcome;
+    },
+    /** Ends the threads once the jobs in hand are done. */
+    async close() {
+      while (unfinished.size > 0) await Promise.allSettled(unfinished);
+      await Promise.all([...idle].map((worker) => worker.terminate()));
+    },
+  };
+}
