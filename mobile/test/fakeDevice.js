@@ -2,6 +2,7 @@ import axios from 'axios';
 import { nearestPlace } from '../../server/geo/places.js';
 import { createFakeLocation } from './fakes/fakeLocation.js';
 import { createFakeHaptics, createFakeNotifications } from './fakes/fakeNotifications.js';
+import { createFakeSockets } from './fakes/fakeSockets.js';
 import { createMemoryStorage } from './fakes/memoryStorage.js';
 import { createFakePhotoLibrary } from './fakes/photoLibrary.js';
 import { createSimulatedClock } from './fakes/simulatedClock.js';
@@ -31,12 +32,15 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
   const network = createSwitch({ reportsAtFirst: true });
   const appState = createSwitch({ reportsAtFirst: false });
   const openedUrls = [];
+  const composedTexts = [];
   let secret = null;
 
   return {
     ...createFakePhotoLibrary(),
     appState: { ...appState, isInFront: appState.isOn },
     clock,
+    composedTexts,
+    composeSms: async (to, text) => void composedTexts.push({ to, text }),
     haptics: createFakeHaptics(),
     http: (request) =>
       serverUrl && network.isOn()
@@ -51,6 +55,7 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
     network,
     notifications: createFakeNotifications(),
     openedUrls,
+    openSocket: createFakeSockets(serverUrl, network),
     openUrl: async (url) => void openedUrls.push(url),
     phoneLanguages: () => [language],
     places: {

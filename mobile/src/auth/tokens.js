@@ -2,23 +2,23 @@ import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { contract } from '@cyclist-safety/shared/contract';
 import { deserialise, serialise } from '../data/storage.js';
 import { reportFault } from '../lib/reportFault.js';
+import { waitAtMost } from '../lib/waitAtMost.js';
+
+// An SOS may be waiting for the token.
+const KEYCHAIN_WAIT_MS = 5000;
 
 /**
  * One rider's tokens, and `api`, which makes calls with them. `onExpiry(isExpired)` only tells that a new
  * sign-in is needed: nothing here signs a rider out.
  */
-export function createTokens({ keychain, call, userId, onExpiry }) {
+export function createTokens({ keychain, clock, call, userId, onExpiry }) {
   let tokens = null;
   let isUnsaved = false;
   let refreshing = null;
 
   async function save() {
-    try {
-      await keychain.write(serialise({ userId, ...tokens }));
-      isUnsaved = false;
-    } catch (error) {
-      reportFault(error);
-    }
+    const saved = keychain.write(serialise({ userId, ...tokens })).then(() => (isUnsaved = false));
+    await waitAtMost(clock, KEYCHAIN_WAIT_MS, saved);
   }
 
   async function adopt({ accessToken, refreshToken }) {
@@ -31,7 +31,7 @@ export function createTokens({ keychain, call, userId, onExpiry }) {
   async function current() {
     if (isUnsaved) await save();
     if (tokens) return tokens;
-    const stored = await keychain.read().then(deserialise).catch(reportFault);
+    const stored = await waitAtMost(clock, KEYCHAIN_WAIT_MS, keychain.read().then(deserialise));
     if (stored?.userId === userId) tokens ??= stored;
     onExpiry(!tokens);
     if (!tokens) throw new ApiError(401, 'unauthorized', 'Sign in again');

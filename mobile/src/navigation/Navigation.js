@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { CrashGuard } from '../components/CrashGuard.js';
+import { SosNavigator } from '../components/sos/SosNavigator.js';
 import { OVERLAYS } from './overlays.js';
 import { SCREENS } from './screens/index.js';
 import { TABS, Tabs } from './Tabs.js';
@@ -40,6 +41,7 @@ export function Navigation() {
             <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
           ))}
         </Stack.Navigator>
+        {isReady && <SosNavigator />}
       </BottomSheetModalProvider>
       {isReady &&
         OVERLAYS.map((Overlay, index) => (

@@ -114,6 +114,8 @@ export function createLocator(rider) {
       hold.detail = detail;
       refresh();
     },
+    /** Starts the watcher for present holders, after a permission was given. */
+    retry: () => void refresh(),
     /** The newest fix of any age and accuracy, also from before a restart, or null. */
     lastFix: () => lastFix,
     /** One fresh fix, or null. It never throws, and shows a permission dialog only with `ask`. */

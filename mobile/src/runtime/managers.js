@@ -5,7 +5,9 @@ import { createAccount } from './account.js';
 import { createLocator } from './locator.js';
 import { createPhotoCache } from './media/photoCache.js';
 import { createUploads } from './media/uploads.js';
+import { createPushGateway } from './pushGateway.js';
 import { createRides } from './rides/createRides.js';
+import { createAlerts } from './sos/createAlerts.js';
 import { createSos } from './sos/createSos.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
@@ -15,7 +17,9 @@ export const MANAGERS = {
   account: createAccount,
   rides: createRides,
   locator: createLocator,
+  push: createPushGateway,
   sos: createSos,
+  alerts: createAlerts,
   uploads: createUploads,
   photoCache: createPhotoCache,
 };

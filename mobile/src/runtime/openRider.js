@@ -20,6 +20,7 @@ export async function openRider({ device, store, call, onReconnect, saveAccount 
   const cleanUps = [];
   const tokens = createTokens({
     keychain: device.keychain,
+    clock: device.clock,
     call,
     userId,
     onExpiry: (isExpired) => rider.isOpen && store.dispatch(expiryChanged(isExpired)),

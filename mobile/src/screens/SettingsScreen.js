@@ -1,8 +1,10 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import { formatPhone } from '@cyclist-safety/shared/schemas/address';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +43,18 @@ export function SettingsScreen({ navigation }) {
           title={t('contact.title')}
           hint={contact ? `${contact.name} · ${formatPhone(contact.phone)}` : t('settings.noContact')}
           onPress={open('Contact')}
+        />
+        <ListRow
+          icon={MessageSquare}
+          title={t('rehearsal.title')}
+          hint={t('rehearsal.hint')}
+          onPress={open('TestMessage')}
+        />
+        <ListRow
+          icon={BatteryCharging}
+          title={t('battery.title')}
+          hint={t('battery.hint')}
+          onPress={open('BatterySteps')}
         />
       </Card>
       <Card title={t('settings.account')}>

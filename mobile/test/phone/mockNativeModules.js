@@ -22,6 +22,7 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./memoryFiles.js'));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
@@ -36,6 +37,7 @@ jest.mock('react-native-keychain', () => {
 });
 
 // The phone is offline until a test gives `http` an implementation.
+globalThis.WebSocket = jest.fn(() => ({ close() {} }));
 jest.mock('../../src/device/http.js', () => ({
   http: jest.fn(() => Promise.reject(new Error('Network Error'))),
 }));

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import { selectIsConnected } from '../../store/connection.js';
 import { radii } from '../../theme/index.js';
 import { useTone } from '../../theme/Tone.js';
+import { SosStrip } from '../sos/SosStrip.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
@@ -18,7 +19,7 @@ function useNeededAction() {
   return count > 0 ? { message: t('status.refused', { count }), screen: 'Unsent' } : null;
 }
 
-/** Tells on every screen when its data may be old, a change was refused or the sign-in has expired. */
+/** Tells on every screen when an SOS is open, its data may be old, a change was refused or the sign-in has expired. */
 export function StatusStrip({ navigation, style }) {
   const { t } = useTranslation();
   const tone = useTone();
@@ -29,6 +30,7 @@ export function StatusStrip({ navigation, style }) {
 
   return (
     <View aria-live="polite" style={style}>
+      <SosStrip navigation={navigation} style={styles.strip} />
       {needed && needed.screen !== route.name && (
         <Touchable
           label={needed.message}

@@ -1,10 +1,13 @@
 import { newId } from '../../lib/newId.js';
 import { reportFault } from '../../lib/reportFault.js';
+import { waitAtMost } from '../../lib/waitAtMost.js';
 import { outboxChanged } from '../../store/outbox.js';
 import { isRefusal } from '../client.js';
 
 const RETRY_MS = 30_000;
 const PATIENCE_MS = 4000;
+const URGENT_STORAGE_WAIT_MS = 500;
+const LOAD_WAIT_MS = 10_000;
 const KEY_PREFIX = 'outbox/';
 
 const keyOf = (entry) => KEY_PREFIX + entry.id;
@@ -25,6 +28,8 @@ export function createOutbox(rider, writes) {
   const inOrder = () => [...entries.values()].sort((a, b) => a.order - b.order);
   const queued = () => inOrder().filter((entry) => entry.status === 'queued');
   const publish = () => rider.isOpen && store.dispatch(outboxChanged(inOrder()));
+  const loadPatiently = () => waitAtMost(device.clock, LOAD_WAIT_MS, load());
+  const briefly = (storing) => waitAtMost(device.clock, URGENT_STORAGE_WAIT_MS, storing);
 
   function laneOf({ kind, payload }) {
     const { lane } = byKind.get(kind);
@@ -50,7 +55,7 @@ export function createOutbox(rider, writes) {
   async function finish(entry, write, reply) {
     await write.onSent?.(rider, entry.payload, reply);
     // A stored write that outlived its successor would undo it after a restart, so its lane waits.
-    await (write.isUrgent ? erase(entry).catch(reportFault) : erase(entry));
+    await (write.isUrgent ? briefly(erase(entry)) : erase(entry));
     put({ ...entry, status: 'sent' });
     // It stays listed until reads show its effect, so that nothing flickers back in between.
     rider.queries.refresh(write.refreshes).then(() => forget(entry));
@@ -65,7 +70,7 @@ export function createOutbox(rider, writes) {
       await storage.remove([keyOf(entry)]).catch(reportFault);
     } else {
       const refused = put({ ...entry, status: 'refused', refusal: error.toJSON() });
-      await storage.write({ [keyOf(entry)]: refused }).catch(reportFault);
+      await briefly(storage.write({ [keyOf(entry)]: refused }));
     }
     rider.queries.refresh(write.refreshes);
     await write.onRefused?.(rider, entry.payload, error);
@@ -110,7 +115,7 @@ export function createOutbox(rider, writes) {
 
   /** Tries every lane now. Resolves when each has emptied or stalled. */
   async function retry() {
-    if (!isLoaded) await load().catch(reportFault);
+    if (!isLoaded) await loadPatiently();
     await Promise.all([...new Set(queued().map(laneOf))].map(runLane));
   }
 
@@ -119,7 +124,7 @@ export function createOutbox(rider, writes) {
     lastOrder = Math.max(lastOrder + 1, createdAt);
     const entry = { id: newId(), kind: write.kind, payload, createdAt, order: lastOrder, status: 'queued' };
     const stored = storage.write({ ...alsoStore, [keyOf(entry)]: entry });
-    await (write.isUrgent ? stored.catch(reportFault) : stored);
+    await (write.isUrgent ? briefly(stored) : stored);
     return put(entry);
   }
 
@@ -127,7 +132,7 @@ export function createOutbox(rider, writes) {
     async start() {
       rider.onClose(device.clock.every(RETRY_MS, retry));
       rider.onReconnect(retry);
-      await load().catch(reportFault);
+      await loadPatiently();
     },
     retry,
     /** Resolves once the write is stored, in one step with the `{key: value}` of `alsoStore`. */

@@ -11,7 +11,7 @@
  * @param {Function} [options.onRefused] `(rider, payload, error)`
  * @param {Function} [options.onRemoved] `(rider, payload)`, once sent or discarded: the place to delete files
  * @param {string[]} [options.refreshes] the domains whose cached reads it outdates
- * @param {boolean} [options.isUrgent] send it even if the phone cannot store it
+ * @param {boolean} [options.isUrgent] send it even if the phone's storage fails or hangs
  */
 export const defineWrite = (endpoint, options) => ({
   kind: endpoint.id,

@@ -12,5 +12,6 @@ export const profileChange = defineWrite(contract.account.update, {
 export const contactChange = defineWrite(contract.account.saveContact, {
   ...options,
   refreshes: ['sos', 'achievements'],
+  onSent: (rider) => rider.sos.contactSaved(),
 });
 export const contactRemoval = defineWrite(contract.account.removeContact, { ...options, refreshes: ['sos'] });
