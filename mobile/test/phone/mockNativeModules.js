@@ -41,3 +41,19 @@ globalThis.WebSocket = jest.fn(() => ({ close() {} }));
 jest.mock('../../src/device/http.js', () => ({
   http: jest.fn(() => Promise.reject(new Error('Network Error'))),
 }));
+
+jest.mock('react-native-yamap-plus', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  function Yamap({ ref, ...props }) {
+    useImperativeHandle(ref, () => Yamap.commands);
+    return createElement('YamapView', props);
+  }
+  Yamap.commands = { setCenter: jest.fn() };
+  return {
+    Yamap,
+    YamapInstance: { init: jest.fn(async () => {}) },
+    Marker: 'MarkerView',
+    Polygon: 'PolygonView',
+    Polyline: 'PolylineView',
+  };
+});

@@ -18,7 +18,9 @@ const Ground = memo(function Ground({ camera, size, base, names }) {
           {...toScreen(camera, size, place)}
           fill={base.name}
           fontWeight="500"
-          {...MAP_FONT}
+          fontFamily={MAP_FONT}
+          fontSize={12}
+          textAnchor="middle"
         >
           {place.name}
         </Text>

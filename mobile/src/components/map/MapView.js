@@ -1,11 +1,14 @@
+import { MAP_BASES } from '@cyclist-safety/shared/map/looks';
+import { resized } from '@cyclist-safety/shared/map/viewState';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mapBases } from '../../theme/mapColors.js';
 import { Tone } from '../../theme/Tone.js';
 import { ScaleBar, ZoomButtons } from './MapControls.js';
 import { PlainMap } from './PlainMap.js';
 import { useCamera } from './useCamera.js';
+import { useYandexKey } from './useYandexKey.js';
+import { YandexLayer } from './YandexLayer.js';
 
 const NONE = [];
 
@@ -40,25 +43,23 @@ export function MapView({
   const [size, setSize] = useState(null);
   const view = useCamera({ size, fit, center, spanM, viewKey, onViewChange });
   const overlays = useMemo(() => ({ lines, areas, pins }), [lines, areas, pins]);
-  const base = mapBases[dark ? 'dark' : 'light'];
-
-  // A browser reports a covered screen as having no size, which must not lose the rider's place.
-  function measure({ nativeEvent: { layout } }) {
-    const [width, height] = [Math.round(layout.width), Math.round(layout.height)];
-    if (width && height && (width !== size?.width || height !== size?.height)) setSize({ width, height });
-  }
+  const base = MAP_BASES[dark ? 'dark' : 'light'];
+  const scene = { view, size, overlays, interactive, listeners };
+  const yandexKey = useYandexKey();
+  const [hasTiles, setHasTiles] = useState(false);
 
   return (
     <Tone dark={dark}>
       <View
         role="group"
         aria-label={label ?? t('tabs.map')}
-        onLayout={measure}
+        onLayout={({ nativeEvent: { layout } }) => setSize((old) => resized(old, layout))}
         style={[styles.frame, { backgroundColor: base.ground }, style]}
       >
         {view.camera && (
           <>
-            <PlainMap {...{ view, size, overlays, base, interactive, listeners }} />
+            {yandexKey && <YandexLayer {...{ yandexKey, dark, hasTiles }} {...scene} onTiles={setHasTiles} />}
+            {!hasTiles && <PlainMap base={base} {...scene} />}
             <ScaleBar camera={view.camera} size={size} />
             {interactive && <ZoomButtons onZoom={view.zoom} />}
           </>

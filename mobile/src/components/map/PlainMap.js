@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { takesTouches } from './answerTap.js';
 import { MapDrawing } from './MapDrawing.js';
 import { PinTargets } from './PinTargets.js';
 import { useMapGesture } from './useMapGesture.js';
@@ -38,10 +39,14 @@ export function PlainMap({ view, size, overlays, base, interactive, listeners })
   const gesture = useMapGesture({ view, size, overlays, interactive, ...listeners });
   const surface = useWheelAndKeys(view, interactive);
   const names = usePlaceNames(sheet, interactive && !view.isHeld);
-  const isTouchable = interactive || listeners.onPress || listeners.onSelect || listeners.onLongPress;
+  const isTouchable = takesTouches(interactive, listeners);
 
   const map = (
-    <View ref={surface} collapsable={false} style={[styles.surface, !isTouchable && styles.untouchable]}>
+    <View
+      ref={surface}
+      collapsable={false}
+      style={[styles.surface, { backgroundColor: base.ground }, !isTouchable && styles.untouchable]}
+    >
       <View aria-hidden style={[styles.sheet, styles.untouchable, sheet.size, { transform }]}>
         <MapDrawing camera={sheet.camera} size={sheet.size} {...{ base, names }} {...overlays} />
       </View>

@@ -8,3 +8,7 @@ export function answerTap(point, { view: { camera }, size, overlays, onSelect, o
   if (overlay) onSelect(overlay.id);
   else onPress?.(point);
 }
+
+/** A map that is only a picture must leave touches to the card or list around it. */
+export const takesTouches = (interactive, { onPress, onSelect, onLongPress }) =>
+  Boolean(interactive || onPress || onSelect || onLongPress);

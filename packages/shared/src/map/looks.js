@@ -5,6 +5,15 @@ export const AREA_EDGE_PX = 2;
 export const AREA_OPACITY = 0.22;
 export const GRID_CELLS_PX = { fine: 24, bold: 96 };
 
+/** The map's own base, for when Yandex has no tiles to show. */
+export const MAP_BASES = {
+  light: { ground: '#EEF1F5', fine: '#E6EAF0', bold: '#D8DEE8', name: '#5F6675' },
+  dark: { ground: '#111318', fine: '#181B22', bold: '#242832', name: '#8B91A0' },
+};
+
+const PAPER = '#FFFFFF';
+const CHARCOAL = '#191B20';
+
 const disc = (r) => `m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 const TRIANGLE = 'm0-14l14 24h-28z';
 const DIAMOND = 'm0-14l14 14l-14 14l-14-14z';
@@ -41,21 +50,34 @@ export const areaStroke = ({ color, dashed }) => ({
   fillRule: 'evenodd',
 });
 
-/** A pin as SVG paths from the bottom up, each `{d, fill, …}`. A `hollow` pin is an outline on `paper`. */
-export function pinStrokes({ shape, color, hollow, selected, text }, paper) {
-  const { body, mark, glow = selected && disc(PIN_BOX_PX / 2) } = SHAPES[shape] ?? SHAPES.circle;
-  const ink = inkOf({ color, hollow }, paper);
-  const pen = { stroke: ink, strokeLinejoin: 'round', strokeLinecap: 'round' };
+/** Everything that decides how a pin is drawn, as a key. */
+export const lookOf = ({ shape, color, hollow, selected, text }) =>
+  [shape, color, hollow, selected, text].join();
+
+function inkOf({ color, hollow }) {
+  if (color === PAPER) return CHARCOAL;
+  return hollow ? color : PAPER;
+}
+
+/** The attributes of the SVG paths, from the bottom up, that draw one look of pin at each of `spots`. */
+export function pinStrokes(pin, spots) {
+  const { body, mark, glow = pin.selected && disc(PIN_BOX_PX / 2) } = SHAPES[pin.shape] ?? SHAPES.circle;
+  const repeated = (path) => spots.map(({ x, y }) => `M${x} ${y}${path}`).join('');
+  const pen = { stroke: inkOf(pin), strokeLinejoin: 'round', strokeLinecap: 'round' };
   return [
-    glow && { d: glow, fill: color, fillOpacity: 0.25 },
-    { d: body, fill: ink, ...pen, strokeWidth: 4.5 },
-    { d: body, fill: hollow ? paper : color },
-    mark && !text && { d: mark, fill: 'none', ...pen, strokeWidth: 2.4 },
+    glow && { d: repeated(glow), fill: pin.color, fillOpacity: 0.25 },
+    { d: repeated(body), fill: pen.stroke, ...pen, strokeWidth: 4.5 },
+    { d: repeated(body), fill: pin.hollow ? PAPER : pin.color },
+    mark && !pin.text && { d: repeated(mark), fill: 'none', ...pen, strokeWidth: 2.4 },
   ].filter(Boolean);
 }
 
-/** The colour of a pin's rim and text. A pin of the paper's own colour needs a dark one. */
-export function inkOf({ color, hollow }, paper) {
-  if (color === paper) return '#191B20';
-  return hollow ? color : paper;
-}
+/** The attributes of the SVG text on a pin. */
+export const pinText = (pin, { x, y }) => ({
+  x,
+  y: y + 4.3,
+  fill: inkOf(pin),
+  fontSize: 12,
+  fontWeight: '800',
+  textAnchor: 'middle',
+});

@@ -1,5 +1,5 @@
 import { toScreen } from './camera.js';
-import { PIN_BOX_PX } from './looks.js';
+import { lookOf, PIN_BOX_PX } from './looks.js';
 
 const HIDDEN_WITHIN_PX = 12;
 
@@ -13,7 +13,7 @@ export function pinBatches(pins, camera, size) {
   for (const pin of pins) {
     const { x, y } = toScreen(camera, size, pin);
     if (!(Math.min(x, y, size.width - x, size.height - y) > -PIN_BOX_PX)) continue;
-    const key = [pin.shape, pin.color, pin.hollow, pin.selected, pin.text].join();
+    const key = lookOf(pin);
     const cell = `${key} ${Math.round(x / HIDDEN_WITHIN_PX)} ${Math.round(y / HIDDEN_WITHIN_PX)}`;
     if (taken.has(cell)) continue;
     taken.add(cell);
@@ -22,6 +22,3 @@ export function pinBatches(pins, camera, size) {
   }
   return [...batches.values()];
 }
-
-/** One of `pinStrokes` repeated at each spot. */
-export const repeatAt = (spots, d) => spots.map(({ x, y }) => `M${x} ${y}${d}`).join('');

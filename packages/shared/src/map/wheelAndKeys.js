@@ -12,9 +12,6 @@ const KEY_MOVES = {
 
 /** Lets a desk's wheel and keyboard work `moves.pan` and `moves.zoom` on a DOM element. Returns the undoing. */
 export function listenForWheelAndKeys(element, moves) {
-  const listening = new AbortController();
-  const options = { passive: false, signal: listening.signal };
-
   function onWheel(event) {
     event.preventDefault();
     const { left, top } = element.getBoundingClientRect();
@@ -28,7 +25,10 @@ export function listenForWheelAndKeys(element, moves) {
   }
 
   element.tabIndex = 0;
-  element.addEventListener('wheel', onWheel, options);
-  element.addEventListener('keydown', onKey, options);
-  return () => listening.abort();
+  element.addEventListener('wheel', onWheel, { passive: false });
+  element.addEventListener('keydown', onKey);
+  return () => {
+    element.removeEventListener('wheel', onWheel);
+    element.removeEventListener('keydown', onKey);
+  };
 }
