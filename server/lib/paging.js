@@ -1,3 +1,5 @@
+import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
+import { z } from 'zod';
 import { invalidField } from './errors.js';
 
 /**
@@ -20,3 +22,8 @@ export function readCursor(cursor, schema) {
     throw invalidField('cursor', 'invalid', 'Not a cursor of this list');
   }
 }
+
+const timePosition = z.tuple([timestamp.endsWith('Z'), id]);
+
+/** For a list sorted by a time and then by id: those two, or an empty list for the first page. */
+export const readTimeCursor = (cursor) => readCursor(cursor, timePosition) ?? [];

@@ -2,17 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
 import { dateRide, measureRide } from '@cyclist-safety/shared/calc/ride';
-import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
-import { z } from 'zod';
 import { nearestPlace } from '../geo/places.js';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readTimeCursor, toPage } from '../lib/paging.js';
 import { deleteRide, findDeletedRide, findRide, findRides, findTrack } from '../repositories/rides.js';
 import { insertWithCopies, withCoRiders } from './coRiders.js';
 import { recountRides } from './rideCounts.js';
-
-const historyPosition = z.tuple([timestamp, id]);
 
 async function describeRide(ctx, user, input) {
   const { start, ...measured } = measureRide(input);
@@ -36,7 +32,7 @@ export async function saveRide(ctx, user, input) {
 }
 
 export async function listRides(ctx, user, { cursor, limit }) {
-  const rides = await findRides(ctx.db, user.id, readCursor(cursor, historyPosition) ?? [], limit + 1);
+  const rides = await findRides(ctx.db, user.id, readTimeCursor(cursor), limit + 1);
   return toPage(rides, limit, (ride) => [ride.startedAt, ride.id]);
 }
 

@@ -118,6 +118,8 @@ export function createLocator(rider) {
     retry: () => void refresh(),
     /** The newest fix of any age and accuracy, also from before a restart, or null. */
     lastFix: () => lastFix,
+    permission: () => source.permission(),
+    requestPermission: () => source.requestPermission(),
     /** One fresh fix, or null. It never throws, and shows a permission dialog only with `ask`. */
     once: ({ timeoutMs = 15_000, ask = false } = {}) =>
       new Promise((resolve) => {

@@ -2,6 +2,7 @@ import { createOutbox } from '../data/outbox/createOutbox.js';
 import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
+import { createLiveShare } from './liveShare.js';
 import { createLocator } from './locator.js';
 import { createPhotoCache } from './media/photoCache.js';
 import { createUploads } from './media/uploads.js';
@@ -19,6 +20,7 @@ export const MANAGERS = {
   locator: createLocator,
   push: createPushGateway,
   sos: createSos,
+  live: createLiveShare,
   alerts: createAlerts,
   uploads: createUploads,
   photoCache: createPhotoCache,

@@ -1,5 +1,7 @@
+export const isGone = ({ status }) => status === 404 || status === 410;
+
 /** For `catch`, in a write that has nothing left to do once its record is gone. */
 export function unlessGone(error) {
-  if (error.status === 404 || error.status === 410) return null;
+  if (isGone(error)) return null;
   throw error;
 }

@@ -1,3 +1,59 @@
-export const id = {};
+export const id = {
+  live: {
+    title: 'Lokasi langsung',
+    off: 'Biarkan keluarga memantau perjalanan Anda',
+    on: 'Posisi Anda sedang dibagikan',
+    waiting: 'Aktif, menunggu GPS dan sinyal',
+    stale: 'Posisi tidak diperbarui selama {{age}}',
+    start: 'Mulai berbagi',
+    stop: 'Berhenti berbagi',
+    invitation: 'Pantau posisi saya selama gowes:',
+    closingTitle: 'Tautan belum ditutup',
+    closing:
+      'Posisi Anda tidak dikirim lagi, tetapi posisi terakhir masih terlihat. Tautan ditutup begitu ada sinyal.',
+    needsLocation: 'Izinkan akses lokasi agar posisi Anda bisa dibagikan.',
+    openSettings: 'Buka pengaturan',
+    limit: 'Paling lama 12 jam',
+    endsAt: 'Berakhir pukul {{time}}',
+    limitHint: 'Bisa dihentikan kapan saja. Setelah itu posisi Anda dihapus.',
+    noApp: 'Keluarga tak perlu aplikasi',
+    noAppHint: 'Tautan terbuka di peramban apa pun.',
+    audience: 'Kirim ke orang tepercaya',
+    audienceHint: 'Pemegang tautan melihat nama, posisi, dan SOS Anda.',
+    endedTitle: 'Berbagi lokasi berakhir',
+    ended: 'Keluarga tidak lagi melihat posisi Anda. Mulai lagi untuk membuat tautan baru.',
+  },
+  link: { title: 'Tautan', send: 'Kirim', copy: 'Salin tautan', copied: 'Tautan disalin.' },
+  write: { live: { stop: 'Tutup tautan lokasi langsung' } },
+  error: { share_ended: 'Berbagi lokasi ini sudah berakhir.' },
+};
 
-export const en = {};
+export const en = {
+  live: {
+    title: 'Live share',
+    off: 'Let your family follow your ride',
+    on: 'Your position is being shared',
+    waiting: 'On, waiting for GPS and signal',
+    stale: 'Position not updated for {{age}}',
+    start: 'Start sharing',
+    stop: 'Stop sharing',
+    invitation: 'Follow my position while I ride:',
+    closingTitle: 'The link is not closed yet',
+    closing:
+      'Your position is no longer sent, but the last one can still be seen. The link closes once you have signal.',
+    needsLocation: 'Allow location access so that your position can be shared.',
+    openSettings: 'Open settings',
+    limit: '12 hours at most',
+    endsAt: 'Ends at {{time}}',
+    limitHint: 'Stop whenever you like. Your position is then erased.',
+    noApp: 'Your family needs no app',
+    noAppHint: 'The link opens in any browser.',
+    audience: 'Send it to people you trust',
+    audienceHint: 'Anyone with the link sees your name, position and SOS.',
+    endedTitle: 'Live sharing has ended',
+    ended: 'Your family no longer sees your position. Start again for a new link.',
+  },
+  link: { title: 'Link', send: 'Send', copy: 'Copy link', copied: 'Link copied.' },
+  write: { live: { stop: 'Close the live link' } },
+  error: { share_ended: 'This live share has ended.' },
+};

@@ -1,1 +1,3 @@
-export const liveScreens = {};
+import { LiveShareScreen } from '../../screens/LiveShareScreen.js';
+
+export const liveScreens = { LiveShare: { path: 'live-share', getComponent: () => LiveShareScreen } };

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { contract } from '@cyclist-safety/shared/contract';
 import { isRefusal } from '../../data/client.js';
 import { rideRemoval, rideUpload } from '../../data/writes/rides.js';
+import { createTurns } from '../../lib/inTurn.js';
 import { newId } from '../../lib/newId.js';
 import { chunkKeys, chunkValues } from './chunks.js';
 import { createRecentRides } from './recentRides.js';
@@ -16,18 +17,18 @@ const uploadPrefix = (id) => `rides/upload/${id}`;
 const uploadKeys = ({ body, chunkCount }) => chunkKeys(uploadPrefix(body.id), chunkCount);
 const withPoints = ({ packedPoints, ...ride }) => ({ ...ride, points: unpackTrack(packedPoints) });
 
+/** The outbox entry of a ride that the server does not have. */
+export const findUnsentRide = ({ outbox }, id) =>
+  outbox.find(
+    ({ kind, status, payload }) => kind === rideUpload.kind && status !== 'sent' && payload.body.id === id,
+  );
+
 /** A rider's saved rides, whether or not the server has them yet. */
 export function createRides(rider) {
   const { storage, store, device } = rider;
   const recent = createRecentRides(rider);
-
-  const unsentEntry = (id) =>
-    store
-      .getState()
-      .outbox.find(
-        ({ kind, status, payload }) =>
-          kind === rideUpload.kind && status !== 'sent' && payload.body.id === id,
-      );
+  const inTurn = createTurns();
+  const unsentEntry = (id) => findUnsentRide(store.getState(), id);
 
   async function readUpload(payload) {
     const packedPoints = await storage.readMany(uploadKeys(payload));
@@ -100,11 +101,12 @@ export function createRides(rider) {
     },
 
     /** Fetches the tracks that the phone lacks, so that these rides open offline. */
-    async prepareOffline(ids) {
-      for (const id of ids) {
-        if (!(await recent.has(id)) && !(await download(id).catch(() => null))) return;
-      }
-    },
+    prepareOffline: (ids) =>
+      inTurn(async () => {
+        for (const id of ids) {
+          if (!(await recent.has(id)) && !(await download(id).catch(() => null))) return;
+        }
+      }),
 
     // The server is told of an unsent ride too, since its upload may have arrived without a reply.
     async remove(id) {

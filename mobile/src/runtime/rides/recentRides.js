@@ -1,3 +1,4 @@
+import { createTurns } from '../../lib/inTurn.js';
 import { reportFault } from '../../lib/reportFault.js';
 import { chunkKeys, chunkValues } from './chunks.js';
 
@@ -10,7 +11,7 @@ const recordKey = (id) => `${prefixOf(id)}/ride`;
 /** The rides last saved or opened, with their tracks, for use offline. Nothing here fails its caller. */
 export function createRecentRides(rider) {
   const { storage } = rider;
-  let lastChange = Promise.resolve();
+  const inTurn = createTurns();
 
   async function store({ packedPoints, ...ride }) {
     const others = ((await storage.read(INDEX_KEY)) ?? []).filter((id) => id !== ride.id);
@@ -30,12 +31,10 @@ export function createRecentRides(rider) {
     return packedPoints.includes(null) ? null : { ...record.ride, packedPoints };
   }
 
-  const inTurn = (change) => (lastChange = lastChange.then(change).catch(reportFault));
-
   return {
     has: (id) => storage.read(recordKey(id)).then(Boolean, reportFault),
     read: (id) => load(id).catch(reportFault),
-    remember: (ride) => inTurn(() => store(ride)),
-    forget: (id) => inTurn(() => storage.removeUnder(`${prefixOf(id)}/`)),
+    remember: (ride) => inTurn(() => store(ride)).catch(reportFault),
+    forget: (id) => inTurn(() => storage.removeUnder(`${prefixOf(id)}/`)).catch(reportFault),
   };
 }

@@ -54,7 +54,7 @@ export const streetsQuery = z.object({
 
 export const plannedRoute = z.object({ polyline: z.string(), lengthM: z.int(), turns: z.array(turn) });
 
-const hazardWarning = z.object({
+export const hazardWarning = z.object({
   code: z.literal('hazard'),
   hazardId: z.string(),
   type: z.string(),

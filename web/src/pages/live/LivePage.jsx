@@ -1,13 +1,22 @@
 import { isPrecise } from '@cyclist-safety/shared/calc/fix';
-import { formatCoordinate } from '@cyclist-safety/shared/calc/geo';
 import { TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
-import { mapLink } from '@cyclist-safety/shared/text/sosMessage';
+import { formatPosition, mapLink } from '@cyclist-safety/shared/text/sosMessage';
+import { useMemo } from 'react';
+import { PageMap } from '../../map/PageMap.jsx';
+import { colors } from '../../ui/colors.js';
 import { useFormat, useText } from '../../ui/language.js';
 import { MessagePage, Page, WaitingPage } from '../../ui/Page.jsx';
 import { assessShare } from './assessShare.js';
 import { CutOffBanner, SilenceBanner, SosBanner } from './Banners.jsx';
 import * as texts from './text.js';
 import { useShare } from './useShare.js';
+
+const MAP_SPAN_M = 1500;
+
+function RiderMap({ position: { lat, lng }, label, color }) {
+  const pins = useMemo(() => [{ id: 'rider', lat, lng, shape: 'position', color }], [lat, lng, color]);
+  return <PageMap label={label} center={pins[0]} spanM={MAP_SPAN_M} pins={pins} />;
+}
 
 function Position({ position, isFresh, timeOf }) {
   const text = useText(texts);
@@ -18,7 +27,7 @@ function Position({ position, isFresh, timeOf }) {
         <h2 className="overline">
           {isFresh ? text.position : text.lastPosition} · {timeOf(position.at)}
         </h2>
-        <p className="figure">{`${formatCoordinate(position.lat)}, ${formatCoordinate(position.lng)}`}</p>
+        <p className="figure">{formatPosition(position)}</p>
         {position.place && <p>{text.near(position.place)}</p>}
         {!isPrecise(position) && (
           <p className="tag warning">{text.accuracy(format.distance(position.accuracyM))}</p>
@@ -42,11 +51,17 @@ export function LivePage({ linkId }) {
   const name = view.riderName ?? text.someone;
   const needsHelp = Boolean(view.sos) && !view.sos.resolvedAt;
   const timeOf = (time) => format.time(time, TIME_ZONES[view.zoneLabel]);
+  const freshColor = needsHelp ? colors.sos : colors.accent;
   const describeAge = isFresh ? text.fresh : text.stale;
 
   return (
     <Page
       title={needsHelp ? text.sosTitle(name) : text.title}
+      map={
+        position && (
+          <RiderMap position={position} label={text.map(name)} color={isFresh ? freshColor : colors.stale} />
+        )
+      }
       banner={
         <>
           {view.sos && <SosBanner sos={view.sos} hasPosition={Boolean(position)} {...{ name, timeOf }} />}

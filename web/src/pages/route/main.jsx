@@ -1,0 +1,4 @@
+import { showPage } from '../../ui/showPage.jsx';
+import { RoutePage } from './RoutePage.jsx';
+
+showPage(RoutePage);
