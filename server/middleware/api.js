@@ -33,9 +33,10 @@ function languageOf(req, user) {
 
 /** Mounts each handler behind the access rule, rate limit and schemas that the contract gives it. */
 export function mountApi(app, ctx, handlers) {
-  for (const { endpoint, run, checksSession } of handlers) {
+  for (const { endpoint, run, checksSession, parseBody, writeReply } of handlers) {
     // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
-    const readJson = promisify(express.json({ limit: endpoint.bodyLimitBytes, type: () => true }));
+    const reading = { limit: endpoint.bodyLimitBytes, type: () => true };
+    const readBody = promisify(parseBody ? express.raw(reading) : express.json(reading));
 
     app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
       res.setHeader('Cache-Control', 'no-store');
@@ -44,19 +45,22 @@ export function mountApi(app, ctx, handlers) {
       const user = session ? null : await admit(ctx, endpoint, req);
       if (endpoint.rateLimit)
         await spendOrRefuse(ctx.db, `${endpoint.id}:${user?.id ?? req.ip}`, endpoint.rateLimit);
-      if (endpoint.body) await readJson(req, res);
-      const result = await run(ctx, {
+      if (endpoint.body) await readBody(req, res);
+      const input = {
         user,
         session,
         params: parse(endpoint.params, req.params),
         query: parse(endpoint.query, req.query),
-        body: parse(endpoint.body, req.body),
+        body: parseBody ? await parseBody(ctx, req.body ?? Buffer.alloc(0)) : parse(endpoint.body, req.body),
         language: languageOf(req, user),
         req,
         res,
-      });
+      };
+      const result = await run(ctx, input);
       // Parsed in production too, because this is what keeps a row's private columns out of the reply.
-      if (endpoint.response) res.json(endpoint.response.parse(result));
+      const reply = endpoint.response?.parse(result);
+      if (writeReply) res.type('json').send(await writeReply(ctx, reply, input));
+      else if (endpoint.response) res.json(reply);
       else if (!endpoint.produces) res.status(204).end();
     });
   }

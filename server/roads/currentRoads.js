@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 import { perServer } from '../lib/context.js';
-import { createPool } from './pool.js';
+import { createThreadPool } from '../lib/threadPool.js';
 import { readRoadFile, roadFileIn } from './roadFile.js';
 
 const ONLY_FOR_IMPORTS = ['wayId', 'blocked'];
@@ -17,7 +17,12 @@ const watchRoadFile = perServer((ctx) => {
   async function replace(previous, edition) {
     let pool;
     try {
-      pool = edition && createPool(await readRoadFile(file, (name) => !ONLY_FOR_IMPORTS.includes(name)));
+      pool =
+        edition &&
+        createThreadPool(
+          new URL('./planning/worker.js', import.meta.url),
+          await readRoadFile(file, (name) => !ONLY_FOR_IMPORTS.includes(name)),
+        );
     } catch (err) {
       ctx.log.error({ err }, 'The road data cannot be read');
       return previous;

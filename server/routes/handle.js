@@ -1,7 +1,11 @@
 /**
  * Pairs an endpoint of the contract with `run(ctx, {user, params, query, body, language, req, res})`, whose
  * result is the reply. An endpoint that `produces` something else than JSON writes to `res` itself.
- * With the option `checksSession`, `run` gets the token's `session` in place of `user`, and must itself make
- * sure that the session still exists.
+ *
+ * @param {object} [options] for the few endpoints that are very busy or very large
+ * @param {boolean} [options.checksSession] `run` gets the token's `session` in place of `user`, and must itself
+ *   make sure that the session still exists
+ * @param {Function} [options.parseBody] `(ctx, bytes)` reads the JSON and applies the body's schema
+ * @param {Function} [options.writeReply] `(ctx, reply, input)` turns the checked reply into JSON
  */
 export const handle = (endpoint, run, options) => ({ endpoint, run, ...options });

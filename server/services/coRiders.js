@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { hideEnds } from '@cyclist-safety/shared/calc/hideEnds';
-import { unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
-import { storedTrack } from '@cyclist-safety/shared/calc/ride';
 import { findCoRiders, findTaggableIds } from '../repositories/coRiders.js';
 import { insertRide } from '../repositories/rides.js';
+import { workOnTrack } from '../tracks/trackWork.js';
 
 async function insertCopies(ctx, user, ride, coRiderIds) {
-  const shownPoints = hideEnds(unpackTrack(ride.packedPoints), user.privacyKey);
-  const copy = { ...ride, ...storedTrack(shownPoints, ride.gaps), routeId: null, taggedBy: user.id };
+  const shownTrack = await workOnTrack(ctx, 'hideEnds', { ...ride, privacyKey: user.privacyKey });
+  const copy = { ...ride, ...shownTrack, routeId: null, taggedBy: user.id };
   for (const userId of coRiderIds) await insertRide(ctx.db, { ...copy, id: randomUUID(), userId });
 }
 

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
-import { unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
-import { dateRide, measureRide } from '@cyclist-safety/shared/calc/ride';
+import { dateRide } from '@cyclist-safety/shared/calc/ride';
 import { nearestPlace } from '../geo/places.js';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
 import { readTimeCursor, toPage } from '../lib/paging.js';
 import { deleteRide, findDeletedRide, findRide, findRides, findTrack } from '../repositories/rides.js';
+import { workOnTrack } from '../tracks/trackWork.js';
 import { insertWithCopies, withCoRiders } from './coRiders.js';
 import { recountRides } from './rideCounts.js';
 
 async function describeRide(ctx, user, input) {
-  const { start, ...measured } = measureRide(input);
+  const { start, ...measured } = await workOnTrack(ctx, 'measure', input);
   const regionCode = (start && nearestPlace(start)?.regionCode) ?? null;
   const ride = { ...input, ...measured, id: input.id ?? randomUUID(), userId: user.id, regionCode };
   return { ...ride, ...dateRide(ride, regionCode ?? user.regionCode, ctx.clock.now()) };
@@ -36,17 +36,11 @@ export async function listRides(ctx, user, { cursor, limit }) {
   return toPage(rides, limit, (ride) => [ride.startedAt, ride.id]);
 }
 
-export async function readRide(ctx, user, rideId, trackForm) {
+export async function readRide(ctx, user, rideId, withTrack) {
   const found = await findRide(ctx.db, user.id, rideId);
   if (!found) throw notFound('ride');
   const ride = await withCoRiders(ctx, found);
-  if (trackForm === 'none') return ride;
-  const { packedPoints, gaps } = await findTrack(ctx.db, rideId);
-  return {
-    ...ride,
-    gaps,
-    ...(trackForm === 'packed' ? { packedPoints } : { points: unpackTrack(packedPoints) }),
-  };
+  return withTrack ? { ...ride, ...(await findTrack(ctx.db, rideId)) } : ride;
 }
 
 export const removeRide = (ctx, user, rideId) =>

@@ -140,3 +140,22 @@ test.each([
 test('a ride that never got a fix is still logged', async () => {
   expect(await save({ points: [] })).toMatchObject({ distanceM: 0, avgKmh: 0, outline: [] });
 });
+
+test('a long ride, which is worked on in a thread, is read and refused just as a short one is', async () => {
+  const body = rideBody({ distanceM: 60_000, fixEverySec: 1 });
+  const send = (text) =>
+    fetch(`${server.url}/rides`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${rider.accessToken}` },
+      body: text,
+    }).then((reply) => reply.json());
+  const { id, distanceM } = await send(`\ufeff${JSON.stringify(body, null, 1).replaceAll('\n', '\r\n')}`);
+  expect(Math.abs(distanceM - 60_000)).toBeLessThan(60);
+  const { points } = (await rider.get(`/rides/${id}`)).body;
+  expect([points[0].t, points.at(-1).t]).toEqual([body.points[0].t, body.points.at(-1).t]);
+
+  expect(await send(JSON.stringify(body).slice(0, -2))).toMatchObject({ code: 'invalid_json' });
+  expect(await send(JSON.stringify({ ...body, title: 7 }))).toMatchObject({ details: [{ path: 'title' }] });
+  expect(await send('['.repeat(1_000_000))).toMatchObject({ details: [{ reason: 'tooMany' }] });
+  expect(await send()).toMatchObject({ code: 'invalid_input' });
+});

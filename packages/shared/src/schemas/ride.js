@@ -5,7 +5,7 @@ import { id, latitude, line, longitude, timestamp } from './common.js';
 import { problem } from './problems.js';
 import { namedRider } from './social.js';
 
-const MAX_POINTS = 200_000;
+export const MAX_POINTS = 200_000;
 const MAX_CHUNKS = 200;
 export const MAX_COLLABORATORS = 50;
 

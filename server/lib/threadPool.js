@@ -1,20 +1,19 @@
-import { availableParallelism } from 'node:os';
-import { Worker } from 'node:worker_threads';
+import os from 'node:os';
+import { parentPort, Worker } from 'node:worker_threads';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 
-const WORKER_FILE = new URL('./planning/worker.js', import.meta.url);
 // Two cores are left to the server and its database.
-const MAX_WORKERS = Math.max(1, Math.min(4, availableParallelism() - 2));
+const MAX_WORKERS = Math.max(1, Math.min(4, os.availableParallelism() - 2));
 
-/** Threads that plan on one shared copy of the road arrays. Each starts when it is first needed. */
-export function createPool(arrays) {
+/** Threads that run `file`, which calls `serveTasks`. Each starts when it is first needed. */
+export function createThreadPool(file, workerData) {
   const running = new Map();
   const idle = new Set();
   const [urgent, ordinary] = [[], []];
   const unfinished = new Set();
 
   function startWorker() {
-    const worker = new Worker(WORKER_FILE, { workerData: arrays, execArgv: [] });
+    const worker = new Worker(file, { workerData, execArgv: [] });
     function settle(outcome) {
       if (running.has(worker)) outcome(running.get(worker));
       running.delete(worker);
@@ -57,4 +56,20 @@ export function createPool(arrays) {
       await Promise.all([...idle].map((worker) => worker.terminate()));
     },
   };
+}
+
+/** Answers a pool's jobs from inside one of its threads. */
+export function serveTasks(tasks) {
+  // Threads give way to an SOS. Only Linux has a priority per thread; elsewhere this would slow the server.
+  if (process.platform === 'linux')
+    os.setPriority(Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL));
+
+  parentPort.on('message', ({ task, input }) => {
+    try {
+      parentPort.postMessage({ result: tasks[task](input) });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      parentPort.postMessage({ refusal: [error.status, error.code, error.message, error.details] });
+    }
+  });
 }
