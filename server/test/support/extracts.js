@@ -84,6 +84,15 @@ export const road = (points, { id, ...tags } = {}) => ({
   tags: { highway: 'residential', ...tags },
 });
 
+/** The same from `'east,north east,north'`. A point that ends in `!` gets the tags in `node`. */
+export const street = (text, { node, ...tags } = {}) =>
+  road(
+    text
+      .split(' ')
+      .map((pair) => [...pair.split(',').map(parseFloat), pair.endsWith('!') ? node : undefined]),
+    tags,
+  );
+
 /** A square of streets 200 m apart, one way for each block. */
 export function streetGrid(blocks, eastM = 0) {
   const roads = [];
