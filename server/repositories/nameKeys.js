@@ -27,3 +27,20 @@ export async function findIdsByPrefix(db, viewerId, { prefixes, regionCode, limi
   );
   return rows.map((row) => row.userId);
 }
+
+/**
+ * For each place in `prefix`, the `letters` from space to z with which any key goes on from there. It hops from
+ * one letter to the next in the index, which costs far less than trying the whole alphabet in every place.
+ */
+export const findBranches = (db, prefix) =>
+  db.query(
+    `WITH RECURSIVE branches (place, stem, letter) AS (
+       SELECT place, left($1, place - 1), chr(31) COLLATE "C" FROM generate_series(1, length($1)) AS place
+       UNION ALL SELECT place, stem, next.letter FROM branches, LATERAL (
+         SELECT substr(key, place, 1) AS letter FROM name_keys
+         WHERE key >= stem || chr(ascii(branches.letter) + 1) AND key < stem || '{' ORDER BY key LIMIT 1
+       ) AS next
+     )
+     SELECT replace(string_agg(letter, ''), chr(31), '') AS letters FROM branches GROUP BY place ORDER BY place`,
+    [prefix],
+  );

@@ -13,6 +13,7 @@ import {
   insertMember,
   markEventCancelled,
 } from '../repositories/events.js';
+import { awardAchievements } from './achievements.js';
 import { briefPlan, surveyPlan } from './briefings.js';
 import { findVisibleEvent, mayManage, readEvent } from './eventReads.js';
 
@@ -44,12 +45,13 @@ export async function requestEvent(ctx, user, { id = randomUUID(), ...plan }) {
 }
 
 export async function reviewEvent(ctx, admin, id, decision) {
-  const { status, startsAt } = await findVisibleEvent(ctx, admin, id);
+  const { status, startsAt, requesterId } = await findVisibleEvent(ctx, admin, id);
   if (status === 'cancelled') throw notOpen(status);
   if (status === 'pending' && decision.status === 'approved' && startsAt <= ctx.clock.iso()) {
     throw new ApiError(409, 'event_started', 'Its start has passed, so it can only be rejected');
   }
   if (!(await decideEvent(ctx.db, id, decision))) throw alreadyReviewed();
+  await awardAchievements(ctx, requesterId);
   return readEvent(ctx, admin, id);
 }
 

@@ -19,6 +19,7 @@ import {
   listVisibleHazards,
   markRetired,
 } from '../repositories/hazards.js';
+import { awardAchievements } from './achievements.js';
 import { attachMedia } from './media.js';
 
 const cursorPosition = z.tuple([timestamp.refine((time) => time.endsWith('Z')), uuid]);
@@ -92,6 +93,7 @@ export const reviewHazard = (ctx, admin, id, { status, reason, geometry }) =>
     const outcome = status === 'rejected' ? { rejectReason: reason } : geometry && locate(geometry);
     const hazard = { ...report, ...outcome, status, reviewedAt: ctx.clock.iso() };
     if (!(await decideHazard(ctx.db, hazard))) throw alreadyReviewed();
+    if (hazard.reporterId) await awardAchievements(ctx, hazard.reporterId);
     return hazard;
   });
 

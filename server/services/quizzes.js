@@ -5,6 +5,7 @@ import { inTransaction } from '../lib/context.js';
 import { idTaken, invalidField, notFound } from '../lib/errors.js';
 import { findModuleTexts } from '../repositories/modules.js';
 import { findBestResults, findOrInsertResult, findResult } from '../repositories/quizResults.js';
+import { awardAchievements } from './achievements.js';
 
 async function findQuiz(db, { moduleId, language, quizVersion }) {
   const texts = await findModuleTexts(db, moduleId, language);
@@ -36,6 +37,7 @@ export const answerQuiz = (ctx, user, { id = randomUUID(), ...attempt }) =>
   inTransaction(ctx, async (ctx) => {
     const result = (await findResult(ctx.db, id)) ?? (await addResult(ctx, user, { id, ...attempt }));
     if (result.userId !== user.id) throw idTaken();
+    await awardAchievements(ctx, user.id);
     return result;
   });
 

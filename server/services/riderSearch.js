@@ -1,10 +1,11 @@
 import { nameKeys, searchPrefix, typoPrefixes } from '@cyclist-safety/shared/text/nameSearch';
 import { z } from 'zod';
 import { readCursor, toPage } from '../lib/paging.js';
-import { findIdsByPrefix } from '../repositories/nameKeys.js';
+import { findBranches, findIdsByPrefix } from '../repositories/nameKeys.js';
 import { findVisibleRiders } from '../repositories/riders.js';
 
 const MAX_RESULTS = 500;
+const MIN_LENGTH_FOR_TYPO = 4;
 
 function sharedLength([...letters], [...previous]) {
   return letters.findIndex((letter, index) => letter !== previous[index]);
@@ -16,13 +17,17 @@ export const nameKeyRows = (name) =>
 /** Names as typed come before near misses, and within each the rider's own region comes first. */
 async function findBestIds(ctx, user, prefix, limit) {
   const ids = new Set();
-  for (const prefixesOf of [(exact) => [exact], typoPrefixes]) {
-    if (ids.size >= limit) break;
-    const search = { prefixes: prefixesOf(prefix), limit };
+  async function collect(prefixes) {
     for (const regionCode of new Set([user.regionCode, null])) {
-      if (ids.size >= limit) break;
-      for (const id of await findIdsByPrefix(ctx.db, user.id, { ...search, regionCode })) ids.add(id);
+      if (ids.size >= limit) return;
+      for (const id of await findIdsByPrefix(ctx.db, user.id, { prefixes, regionCode, limit })) ids.add(id);
     }
+  }
+
+  await collect([prefix]);
+  if (ids.size < limit && [...prefix].length >= MIN_LENGTH_FOR_TYPO) {
+    const branches = await findBranches(ctx.db, prefix);
+    await collect(typoPrefixes(prefix, (index) => [...branches[index].letters]));
   }
   return [...ids].slice(0, limit);
 }

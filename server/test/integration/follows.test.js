@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { haversineM } from '@cyclist-safety/shared/calc/geo';
+import { contract } from '@cyclist-safety/shared/contract';
 import { describe, expect, test } from 'vitest';
 import { MONAS, rideBody } from '../support/rideBody.js';
 import { allPages, hideAccount, namesAt, rideOn, signInAll } from '../support/social.js';
@@ -150,6 +151,66 @@ describe('follows', () => {
     expect(await follow(ani, budi, budi)).toMatchObject([{ status: 204 }, { status: 204 }]);
     expect(await follow(ani, citra)).toMatchObject([{ status: 409, body: { code: 'following_full' } }]);
   });
+});
+
+describe('who may do what', async () => {
+  // The status for the owner, a follower, a stranger and a blocked rider, and whether the reply names the owner.
+  const ACCESS = {
+    'GET /users/:id': ['200 named', '200 named', '200 named', '404'],
+    'GET /users/:id/followers': ['200', '200', '200', '404'],
+    'GET /users/:id/following': ['200', '200', '200', '404'],
+    'GET /users': ['200', '200 named', '200 named', '200'],
+    'GET /leaderboard': ['200 named', '200 named', '200 named', '200'],
+    'GET /me/following': ['200', '200 named', '200', '200'],
+    'GET /me/suggestions': ['200', '200', '200 named', '200'],
+    'GET /me/streak': ['200 named', '200', '200', '200'],
+    'GET /me/achievements': ['200', '200', '200', '200'],
+    'POST /me/achievements/seen': ['204', '204', '204', '204'],
+    'GET /blocks': ['200', '200', '200', '200'],
+    'DELETE /blocks/:userId': ['204', '204', '204', '204'],
+    'PUT /follows/:userId': ['400', '204', '204', '404'],
+    'DELETE /followers/:userId': ['204', '204', '204', '204'],
+    'DELETE /follows/:userId': ['204', '204', '204', '204'],
+    'PUT /blocks/:userId': ['400', '204', '204', '204'],
+  };
+  const callers = await signInAll(server, ['Pemilik', 'Follower', 'Stranger', 'Blocked'], {
+    regionCode: '11',
+  });
+  const [owner, follower, , blocked] = callers;
+  await follow(follower, owner);
+  await owner.put(`/blocks/${blocked.id}`);
+  await rideOn(server, owner, 1);
+
+  test('the table covers every social endpoint', () => {
+    const endpoints = [contract.follows, contract.streaks, contract.achievements].flatMap(Object.values);
+    expect(Object.keys(ACCESS).sort()).toEqual(
+      endpoints.map(({ method, path }) => `${method} ${path}`).sort(),
+    );
+  });
+
+  test('a block also hides the blocked rider from the one who made it', async () => {
+    expect(await namesAt(owner, '/users?q=blocked')).toEqual([]);
+    expect(await follow(owner, blocked)).toMatchObject([{ status: 404 }]);
+  });
+
+  test.each(Object.entries(ACCESS))(
+    '%s as owner, follower, stranger, blocked and signed out',
+    async (route, expected) => {
+      const [method, path] = route.replace(/:\w+/, owner.id).split(' ');
+      const outcomes = [];
+      for (const caller of [...callers, server.guest]) {
+        const { status, body } = await caller.call(
+          method,
+          `${path}?q=pemilik`,
+          method === 'POST' ? { codes: [] } : undefined,
+        );
+        const text = JSON.stringify(body);
+        expect(text).not.toMatch(/"(phone|email|privacyKey|lat|points|outline)"/);
+        outcomes.push(text.includes(owner.id) ? `${status} named` : `${status}`);
+      }
+      expect(outcomes).toEqual([...expected, '401']);
+    },
+  );
 });
 
 describe('co-riders', () => {

@@ -2,6 +2,9 @@ import { DAY_MS, HOUR_MS } from '@cyclist-safety/shared/constants/time';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { newPhone } from '../support/client.js';
+import { approvedEvent, eventBody } from '../support/events.js';
+import { pointGeometry } from '../support/hazards.js';
+import { MONAS } from '../support/rideBody.js';
 import { allPages, hideAccount, namesAt, rideOn, signInAll } from '../support/social.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -133,6 +136,48 @@ describe('achievements', () => {
     expect(await badgesOf(rider)).toEqual(['contact_saved']);
     await rider.post('/sos/test');
     expect(await badgesOf(rider)).toEqual(['contact_saved', 'sos_rehearsed']);
+  });
+
+  test('a ride counts as shared only if positions went out during it', async () => {
+    const rider = await server.signIn();
+    await rider.put(`/live/${(await rider.post('/live', {})).body.slug}`, MONAS);
+    await rideOn(server, rider, 0);
+    expect(await badgesOf(rider)).toEqual(['first_ride']);
+    await rideOn(server, rider, 0, { startedAt: server.clock.iso(-60_000) });
+    expect(await badgesOf(rider)).toEqual(['first_ride', 'watched_1']);
+  });
+
+  test('a hazard report counts once it is approved', async () => {
+    const [rider, admin] = [await server.signIn(), await server.signInAdmin()];
+    for (const [status, badges] of [
+      ['rejected', []],
+      ['approved', ['reports_1']],
+    ]) {
+      const { body } = await rider.post('/hazards', { type: 'pothole', geometry: pointGeometry(MONAS) });
+      await admin.post(`/admin/hazards/${body.id}/review`, { status, reason: 'Already mended' });
+      expect(await badgesOf(rider)).toEqual(badges);
+    }
+  });
+
+  test('a lesson counts once, however often its quiz is taken', async () => {
+    const rider = await server.signIn();
+    const [{ id, quiz }] = (await rider.get('/modules')).body.items;
+    for (let round = 0; round < 3; round++)
+      await rider.post(`/modules/${id}/results`, { answers: quiz.map(() => 0) });
+    expect(await badgesOf(rider)).toEqual(['lessons_1']);
+  });
+
+  test('an approved event counts for its host, and for those who ride it on the day', async () => {
+    const [host, rider] = await signInAll(server, ['Host', 'Rider']);
+    const startsAt = server.clock.iso(3 * HOUR_MS);
+    const { body: pending } = await host.post('/events', eventBody({ startsAt }));
+    const event = await approvedEvent(host, await server.signInAdmin(), { startsAt });
+    expect(await badgesOf(host)).toEqual(['host_1']);
+    await rideOn(server, rider, 0, { eventId: pending.id });
+    await rideOn(server, rider, 5, { eventId: event.id });
+    expect(await badgesOf(rider)).toEqual(['first_ride']);
+    await rideOn(server, rider, 0, { eventId: event.id, time: '11:50' });
+    expect(await badgesOf(rider)).toEqual(['events_1', 'first_ride']);
   });
 });
 

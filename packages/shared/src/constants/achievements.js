@@ -4,9 +4,13 @@ const CATALOGUE = {
     contacts: { contact_saved: [1, 'silver'] },
     sosRehearsals: { sos_rehearsed: [1, 'onyx'] },
     watchedDays: { watched_1: [1, 'silver'], watched_10: [10, 'onyx'], watched_50: [50, 'gold'] },
+    approvedReports: { reports_1: [1, 'silver'], reports_5: [5, 'onyx'], reports_25: [25, 'gold'] },
+    finishedLessons: { lessons_1: [1, 'silver'], lessons_3: [3, 'onyx'], lessons_6: [6, 'gold'] },
   },
   together: {
     togetherRides: { together_1: [1, 'silver'], together_10: [10, 'onyx'], together_50: [50, 'gold'] },
+    riddenEvents: { events_1: [1, 'silver'], events_5: [5, 'onyx'], events_20: [20, 'gold'] },
+    hostedEvents: { host_1: [1, 'onyx'], host_5: [5, 'gold'] },
   },
   habit: {
     rides: { first_ride: [1, 'silver'], rides_25: [25, 'onyx'], rides_100: [100, 'gold'] },

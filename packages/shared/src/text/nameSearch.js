@@ -1,7 +1,5 @@
 const MAX_KEY_LENGTH = 64;
 const REORDERED_WORD_COUNT = 5;
-const MIN_LENGTH_FOR_TYPO = 4;
-const TYPEABLE = [...'abcdefghijklmnopqrstuvwxyz '];
 
 const wordsOf = (text) =>
   text
@@ -26,10 +24,12 @@ export function nameKeys(name) {
   return keys.sort().filter((key, index) => !keys[index + 1]?.startsWith(key));
 }
 
-/** What `prefix` would be with one letter dropped, added, changed or swapped. None begins another. */
-export function typoPrefixes(prefix) {
+/**
+ * What `prefix` would be with one letter dropped, added, changed or swapped. None begins another.
+ * `lettersAt(index)` lists the letters worth trying in that place.
+ */
+export function typoPrefixes(prefix, lettersAt) {
   const letters = [...prefix];
-  if (letters.length < MIN_LENGTH_FOR_TYPO) return [];
   const edits = letters.flatMap((letter, index) => {
     const before = letters.slice(0, index).join('');
     const [next = '', ...rest] = letters.slice(index + 1);
@@ -37,7 +37,7 @@ export function typoPrefixes(prefix) {
     return [
       before + after,
       before + next + letter + rest.join(''),
-      ...TYPEABLE.flatMap((other) => [before + other + after, before + other + letter + after]),
+      ...lettersAt(index).flatMap((other) => [before + other + after, before + other + letter + after]),
     ];
   });
   const shortest = [];

@@ -40,7 +40,9 @@ test('any one slip of the thumb still leads to the name', () => {
       fc.stringMatching(/^[a-z0-9]$/),
       (name, place, slip, letter) => {
         const typed = name.slice(0, place % name.length) + slip(name.slice(place % name.length), letter);
-        expect(typoPrefixes(typed).filter((prefix) => name.startsWith(prefix))).toHaveLength(1);
+        expect(
+          typoPrefixes(typed, (index) => [...name.charAt(index)]).filter((prefix) => name.startsWith(prefix)),
+        ).toHaveLength(1);
       },
     ),
     { seed: 5, numRuns: 300 },
