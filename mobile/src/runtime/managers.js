@@ -10,6 +10,7 @@ import { createPushGateway } from './pushGateway.js';
 import { createRides } from './rides/createRides.js';
 import { createAlerts } from './sos/createAlerts.js';
 import { createSos } from './sos/createSos.js';
+import { createTaggable } from './taggable.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
 export const MANAGERS = {
@@ -24,4 +25,5 @@ export const MANAGERS = {
   alerts: createAlerts,
   uploads: createUploads,
   photoCache: createPhotoCache,
+  taggable: createTaggable,
 };

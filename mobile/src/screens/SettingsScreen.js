@@ -1,6 +1,7 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import { formatPhone } from '@cyclist-safety/shared/schemas/address';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -65,6 +66,7 @@ export function SettingsScreen({ navigation }) {
           hint={regionOf(user.regionCode)?.name}
           onPress={open('Region')}
         />
+        <ListRow icon={Ban} title={t('blocked.title')} onPress={open('Blocked')} />
         <ListRow
           icon={CloudUpload}
           title={t('unsent.title')}

@@ -1,3 +1,164 @@
-export const id = {};
+export const id = {
+  social: {
+    find: 'Cari pesepeda',
+    searchField: 'Cari nama',
+    noMatch: 'Nama itu tidak ditemukan',
+    noMatchHint: 'Coba nama depan atau nama belakangnya saja.',
+    unnamed: 'Pesepeda',
+    profile: 'Profil',
+    myProfile: 'Profil saya',
+    more: 'Pilihan lain',
+    follow: 'Ikuti',
+    followBack: 'Ikuti balik',
+    followed: 'Diikuti',
+    followsYou: 'Mengikuti Anda',
+    mutual: 'Saling mengikuti',
+    followers: 'Pengikut',
+    following: 'Mengikuti',
+    whichList: 'Daftar',
+    empty: {
+      followers: 'Belum ada pengikut',
+      following: 'Belum mengikuti siapa pun',
+      hint: 'Ikuti teman gowes untuk melihat Story mereka dan menandai mereka.',
+    },
+    totalKm: 'Total jarak, km',
+    rideCount: 'Jumlah gowes',
+    movingHours: 'Waktu bergerak, jam',
+    suggestions: 'Mungkin Anda kenal',
+    noSuggestions: 'Belum ada saran. Cari teman gowes Anda lewat namanya.',
+    reason: {
+      coRider: 'Pernah gowes bareng',
+      follower: 'Mengikuti Anda',
+      mutual: 'Diikuti {{count}} orang yang Anda ikuti',
+      region: 'Aktif di provinsi Anda',
+    },
+    removeFollower: {
+      action: 'Hapus pengikut',
+      question: 'Hapus {{name}} dari pengikut?',
+      effect:
+        'Ia tidak diberi tahu dan tidak lagi melihat Story Anda. Ia bisa mengikuti lagi, kecuali Anda memblokirnya.',
+    },
+    block: {
+      action: 'Blokir',
+      question: 'Blokir {{name}}?',
+      effect:
+        'Kalian tidak bisa lagi saling mencari, mengikuti, menandai, atau melihat Story. Ia tidak diberi tahu.',
+      done: '{{name}} diblokir. Blokir bisa dibuka di Pengaturan.',
+    },
+  },
+  blocked: {
+    title: 'Pesepeda yang diblokir',
+    empty: 'Tidak ada yang diblokir',
+    emptyHint: 'Untuk memblokir seseorang, buka menu di profilnya.',
+    unblock: 'Buka blokir',
+    unblocked: 'Blokir {{name}} dibuka.',
+  },
+  coRiders: {
+    tag: 'Tandai teman gowes',
+    none: 'Belum ada yang ditandai',
+    explanation:
+      'Tiap teman mendapat salinan gowes ini, tanpa bagian rute di dekat titik awal dan akhir Anda.',
+    nobody: 'Belum ada yang bisa ditandai',
+    nobodyHint: 'Anda bisa menandai pesepeda yang Anda ikuti. Cari mereka di tab Sosial.',
+    full: 'Paling banyak {{limit}} teman per gowes.',
+    searchForMore: 'Ketik nama untuk menemukan yang lain.',
+    title: 'Gowes bareng',
+  },
+  write: {
+    follows: {
+      follow: 'Mengikuti pesepeda',
+      unfollow: 'Berhenti mengikuti',
+      removeFollower: 'Menghapus pengikut',
+      block: 'Memblokir pesepeda',
+      unblock: 'Membuka blokir',
+    },
+  },
+  error: {
+    following_full: 'Anda bisa mengikuti paling banyak {{limit}} pesepeda.',
+  },
+  problem: {
+    yourself: 'Pilih pesepeda lain, bukan diri sendiri.',
+  },
+};
 
-export const en = {};
+export const en = {
+  social: {
+    find: 'Find riders',
+    searchField: 'Search by name',
+    noMatch: 'Nobody by that name',
+    noMatchHint: 'Try their first or last name alone.',
+    unnamed: 'Cyclist',
+    profile: 'Profile',
+    myProfile: 'My profile',
+    more: 'More options',
+    follow: 'Follow',
+    followBack: 'Follow back',
+    followed: 'Following',
+    followsYou: 'Follows you',
+    mutual: 'You follow each other',
+    followers: 'Followers',
+    following: 'Following',
+    whichList: 'List',
+    empty: {
+      followers: 'No followers yet',
+      following: 'Not following anyone yet',
+      hint: 'Follow the people you ride with, to see their Stories and tag them.',
+    },
+    totalKm: 'Total distance, km',
+    rideCount: 'Rides',
+    movingHours: 'Moving time, h',
+    suggestions: 'Riders you may know',
+    noSuggestions: 'No suggestions yet. Look up the people you ride with by name.',
+    reason: {
+      coRider: 'Rode with you',
+      follower: 'Follows you',
+      mutual_one: 'Followed by a rider you follow',
+      mutual_other: 'Followed by {{count}} riders you follow',
+      region: 'Active in your province',
+    },
+    removeFollower: {
+      action: 'Remove follower',
+      question: 'Remove {{name}} as a follower?',
+      effect: 'They are not told, and stop seeing your Stories. They can follow again unless you block them.',
+    },
+    block: {
+      action: 'Block',
+      question: 'Block {{name}}?',
+      effect:
+        'Neither of you can find, follow or tag the other, or see the other’s Stories. They are not told.',
+      done: '{{name}} is blocked. You can undo this in Settings.',
+    },
+  },
+  blocked: {
+    title: 'Blocked riders',
+    empty: 'Nobody is blocked',
+    emptyHint: 'To block someone, open the menu on their profile.',
+    unblock: 'Unblock',
+    unblocked: '{{name}} is unblocked.',
+  },
+  coRiders: {
+    tag: 'Tag co-riders',
+    none: 'Nobody tagged',
+    explanation: 'Each gets a copy of this ride, without the parts of the track near your start and finish.',
+    nobody: 'Nobody to tag yet',
+    nobodyHint: 'You can tag the riders you follow. Find them on the Social tab.',
+    full: 'A ride can have at most {{limit}} co-riders.',
+    searchForMore: 'Type a name to find the others.',
+    title: 'Ridden with',
+  },
+  write: {
+    follows: {
+      follow: 'Follow a rider',
+      unfollow: 'Unfollow a rider',
+      removeFollower: 'Remove a follower',
+      block: 'Block a rider',
+      unblock: 'Unblock a rider',
+    },
+  },
+  error: {
+    following_full: 'You can follow at most {{limit}} riders.',
+  },
+  problem: {
+    yourself: 'Choose a rider other than yourself.',
+  },
+};

@@ -1,1 +1,5 @@
-export const achievementsScreens = {};
+import { AchievementsScreen } from '../../screens/AchievementsScreen.js';
+
+export const achievementsScreens = {
+  Achievements: { path: 'achievements', getComponent: () => AchievementsScreen },
+};

@@ -1,0 +1,71 @@
+import { contract } from '@cyclist-safety/shared/contract';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import { Button, ChipChoice, EmptyState, IconButton, PagedList, Screen } from '../components/index.js';
+import { hasData } from '../components/QueryState.js';
+import { FollowButton } from '../components/social/FollowButton.js';
+import { nameOf, RiderRow } from '../components/social/RiderRow.js';
+import { useApiList } from '../data/hooks/useApi.js';
+import { useRiders } from '../data/hooks/useFollows.js';
+import { useUser } from '../data/hooks/useUser.js';
+import { useCutTies } from './Profile/useCutTies.js';
+
+const OWN_LIST_FLAGS = { followers: 'followsYou', following: 'isFollowing' };
+
+function OwnFollower({ person }) {
+  const { t } = useTranslation();
+  const { removeFollower } = useCutTies();
+  const actions = (
+    <>
+      {!person.isFollowing && <FollowButton person={person} />}
+      <IconButton
+        icon={UserMinus}
+        label={`${t('social.removeFollower.action')}: ${nameOf(person)}`}
+        onPress={() => removeFollower(person)}
+      />
+    </>
+  );
+  return <RiderRow person={person} hint={person.isFollowing && t('social.mutual')} action={actions} />;
+}
+
+/** Who follows a rider, and whom they follow. */
+export function ConnectionsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const shown = route.params.list === 'following' ? 'following' : 'followers';
+  const isOwn = useUser().id === id;
+  const list = useApiList(contract.follows[shown], { params: { id } }, { staleTime: 0 });
+  const people = useRiders(hasData(list) ? list.items : [], isOwn && OWN_LIST_FLAGS[shown]);
+
+  return (
+    <Screen title={t(`social.${shown}`)} scroll={false}>
+      <PagedList
+        list={list}
+        items={people}
+        renderItem={(person) =>
+          isOwn && shown === 'followers' ? (
+            <OwnFollower person={person} />
+          ) : (
+            <RiderRow person={person} action={<FollowButton person={person} />} />
+          )
+        }
+        header={
+          <ChipChoice
+            label={t('social.whichList')}
+            options={Object.keys(OWN_LIST_FLAGS).map((value) => ({ value, label: t(`social.${value}`) }))}
+            value={shown}
+            onChange={(chosen) => navigation.setParams({ list: chosen })}
+          />
+        }
+        empty={
+          <EmptyState icon={Users} title={t(`social.empty.${shown}`)} hint={isOwn && t('social.empty.hint')}>
+            {isOwn && (
+              <Button small label={t('social.find')} onPress={() => navigation.navigate('FindRiders')} />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

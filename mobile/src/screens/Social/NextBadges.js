@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Award from 'lucide-react-native/icons/award';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/badges/Badge.js';
+import { badgeName, badgeTask } from '../../components/badges/badgeText.js';
+import { Card, ListRow, ProgressBar, Row, Stack, Text } from '../../components/index.js';
+import { useAchievements } from '../../data/hooks/useAchievements.js';
+
+const shareOf = (badge) => badge.progress / badge.target;
+
+/** The count of badges earned, and the one nearest to being earned. */
+export function NextBadges() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { badges } = useAchievements();
+  const locked = badges.filter((badge) => !badge.earnedAt);
+  const next = locked.reduce(
+    (nearest, badge) => (shareOf(badge) > shareOf(nearest) ? badge : nearest),
+    locked[0],
+  );
+  const tally = { earned: badges.length - locked.length, total: badges.length };
+
+  return (
+    <Card>
+      <ListRow
+        icon={Award}
+        title={t('achievements.title')}
+        hint={badges.length > 0 && t('achievements.tally', tally)}
+        onPress={() => navigation.navigate('Achievements')}
+      />
+      {next && (
+        <Row>
+          <Badge badge={next} size={64} />
+          <Stack gap={4} grow>
+            <Text variant="smallStrong">{t('achievements.upNext', { name: badgeName(next) })}</Text>
+            <Text variant="small" color="muted">
+              {badgeTask(next)}
+            </Text>
+            <ProgressBar label={badgeName(next)} share={shareOf(next)} height={6} />
+          </Stack>
+        </Row>
+      )}
+    </Card>
+  );
+}
