@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { findCoRiders, findTaggableIds } from '../repositories/coRiders.js';
 import { insertRide } from '../repositories/rides.js';
-import { workOnTrack } from '../tracks/trackWork.js';
 
 async function insertCopies(ctx, user, ride, coRiderIds) {
-  const shownTrack = await workOnTrack(ctx, 'hideEnds', { ...ride, privacyKey: user.privacyKey });
-  const copy = { ...ride, ...shownTrack, routeId: null, taggedBy: user.id };
+  const copy = { ...ride, ...ride.trackForCopies, routeId: null, taggedBy: user.id };
   for (const userId of coRiderIds) await insertRide(ctx.db, { ...copy, id: randomUUID(), userId });
 }
 

@@ -14,7 +14,11 @@ async function describeRide(ctx, user, input) {
   const { start, ...measured } = await workOnTrack(ctx, 'measure', input);
   const regionCode = (start && nearestPlace(start)?.regionCode) ?? null;
   const ride = { ...input, ...measured, id: input.id ?? randomUUID(), userId: user.id, regionCode };
-  return { ...ride, ...dateRide(ride, regionCode ?? user.regionCode, ctx.clock.now()) };
+  // Made before the transaction, which should not stay open while a thread works.
+  const trackForCopies =
+    input.collaboratorIds.length > 0 &&
+    (await workOnTrack(ctx, 'hideEnds', { ...measured, privacyKey: user.privacyKey }));
+  return { ...ride, trackForCopies, ...dateRide(ride, regionCode ?? user.regionCode, ctx.clock.now()) };
 }
 
 export async function saveRide(ctx, user, input) {
