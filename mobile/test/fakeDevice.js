@@ -63,6 +63,7 @@ export function createFakeDevice({ serverUrl, clock = createSimulatedClock(), la
       nearestName: async (point) => nearestPlace(point)?.name ?? null,
     },
     serverUrl,
+    stayAwake: () => () => {},
     storage: createMemoryStorage(),
   };
 }

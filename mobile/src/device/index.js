@@ -15,4 +15,5 @@ export { phoneLanguages } from './phoneLanguages.js';
 export { photos } from './photos.js';
 export { places } from './places.js';
 export { serverUrl } from './serverUrl.js';
+export { stayAwake } from './stayAwake.js';
 export { storage } from './storage.js';

@@ -1,4 +1,5 @@
 import { FeedbackHost } from '../components/feedback/FeedbackHost.js';
+import { StillnessPrompt } from '../components/recording/StillnessPrompt.js';
 
 /** What lies over every screen and sheet, lowest first. Each may call `useNavigation`. */
-export const OVERLAYS = [FeedbackHost];
+export const OVERLAYS = [FeedbackHost, StillnessPrompt];

@@ -7,10 +7,12 @@ import { createLocator } from './locator.js';
 import { createPhotoCache } from './media/photoCache.js';
 import { createUploads } from './media/uploads.js';
 import { createPushGateway } from './pushGateway.js';
+import { createRecorder } from './recorder.js';
 import { createRides } from './rides/createRides.js';
 import { createAlerts } from './sos/createAlerts.js';
 import { createSos } from './sos/createSos.js';
 import { createTaggable } from './taggable.js';
+import { createStillness } from './stillness.js';
 
 /** Each becomes `rider[name]`. Their `start` methods run in this order, and must not wait for the network. */
 export const MANAGERS = {
@@ -21,6 +23,8 @@ export const MANAGERS = {
   locator: createLocator,
   push: createPushGateway,
   sos: createSos,
+  recorder: createRecorder,
+  stillness: createStillness,
   live: createLiveShare,
   alerts: createAlerts,
   uploads: createUploads,

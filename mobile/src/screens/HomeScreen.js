@@ -2,6 +2,7 @@ import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../components/index.js';
+import { StartRide } from '../components/recording/StartRide.js';
 import { useUser } from '../data/hooks/useUser.js';
 
 export function HomeScreen({ navigation }) {
@@ -18,6 +19,8 @@ export function HomeScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       }
-    />
+    >
+      <StartRide />
+    </Screen>
   );
 }

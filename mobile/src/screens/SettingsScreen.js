@@ -15,6 +15,7 @@ import { core } from '../core.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { LANGUAGES } from '../i18n/index.js';
 import { selectUnsent } from '../store/outbox.js';
+import { selectRideStatus } from '../store/recording.js';
 import { describeAddress } from './SignIn/address.js';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }));
@@ -24,10 +25,15 @@ export function SettingsScreen({ navigation }) {
   const user = useUser();
   const { contact } = user;
   const count = useSelector(selectUnsent).length;
+  const hasUnsavedRide = useSelector(selectRideStatus) !== 'idle';
   const open = (screen) => () => navigation.navigate(screen);
 
   async function signOut() {
-    const message = [t('settings.signOutMessage'), count > 0 && t('settings.signOutUnsent', { count })]
+    const message = [
+      t('settings.signOutMessage'),
+      hasUnsavedRide && t('record.signOutWarning'),
+      count > 0 && t('settings.signOutUnsent', { count }),
+    ]
       .filter(Boolean)
       .join('\n\n');
     if (await ask({ title: t('settings.signOutTitle'), message, yes: t('settings.signOut'), danger: true })) {

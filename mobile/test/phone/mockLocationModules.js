@@ -27,5 +27,7 @@ NativeModules.NotifeeApiModule = {
   ),
 };
 
+NativeModules.WakeLock = nativeModule('acquire', 'release');
+
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

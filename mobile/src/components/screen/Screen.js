@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gutter, layout, tones } from '../../theme/index.js';
 import { Tone } from '../../theme/Tone.js';
+import { RideStrip } from '../recording/RideStrip.js';
 import { SosButton } from '../SosButton.js';
 import { Stack } from '../Stack.js';
 import { ScreenHeader } from './ScreenHeader.js';
@@ -65,6 +66,7 @@ export function Screen({
             style={styles.column}
           />
         ) : null}
+        {isTab && <RideStrip style={styles.column} />}
         {navigation && <StatusStrip navigation={navigation} style={styles.column} />}
         <View style={styles.fill}>
           <CoveredHeightContext value={floor + (hasSos ? layout.sosSize + SOS_MARGIN : 0)}>

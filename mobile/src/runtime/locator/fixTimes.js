@@ -1,4 +1,5 @@
 const TOLERANCE_MS = 2000;
+const LEAP_MS = 30_000;
 
 /**
  * Returns a function that puts a fix's time on the phone's clock. Satellites and a phone set by hand can be
@@ -12,11 +13,11 @@ export function createFixTimes(clock) {
   return (fix) => {
     const now = clock.now();
     const lagMs = now - fix.t;
-    const isSteady =
-      previous && Math.abs(lagMs - previous.lagMs) < Math.min(TOLERANCE_MS, (fix.t - previous.t) / 2);
-    const isAhead = lagMs < skewMs - TOLERANCE_MS;
-    if (isAhead || (isSteady && lagMs > skewMs + TOLERANCE_MS)) skewMs = lagMs;
-    previous = { t: fix.t, lagMs };
+    const changeMs = previous ? Math.abs(lagMs - previous.lagMs) : Infinity;
+    const isSteady = changeMs < Math.min(TOLERANCE_MS, (fix.t - previous?.t) / 2);
+    const wasSetBack = lagMs < skewMs && (changeMs > LEAP_MS || now < previous.now);
+    if ((isSteady || wasSetBack) && Math.abs(lagMs - skewMs) > TOLERANCE_MS) skewMs = lagMs;
+    previous = { t: fix.t, now, lagMs };
     return skewMs === 0 ? fix : { ...fix, t: fix.t + skewMs };
   };
 }

@@ -27,7 +27,7 @@ export function createOngoingNotice({ notifications, appState }) {
       await notifications.endOngoing(ID);
       shownText = null;
     },
-    /** iOS keeps the notification of an app that has died. */
-    clearLeftover: () => notifications.cancel(ID),
+    /** Both systems can keep showing it for an app that has died. */
+    clearLeftover: () => notifications.endOngoing(ID),
   };
 }

@@ -8,7 +8,7 @@ export const COUNTDOWN_MS = 60 * SECOND_MS;
 
 const MOVED_M = 20;
 const DENSE_SEC = 6;
-const RIDING_SPEED_MS = 1.5;
+const RIDING_SPEED_MS = 1;
 const RIDING_FIXES = 8;
 const RUN_UP_SEC = 10;
 const AWAY = { share: 0.12, fixes: 4 };
@@ -55,8 +55,9 @@ export function createMovementLog() {
 
   /** The last 20 m of a ride are movement too, so the five minutes run from the stop itself. */
   function isRollingIn() {
-    const [runUp, here, next] = [places[0], places[oldest], places[oldest + 1]];
-    return Boolean(next) && isAway(runUp, here) && speedBetween(here, next) >= speedBetween(runUp, here) / 2;
+    const [runUp, here] = [places[0], places[oldest]];
+    if (oldest === fixes.length - 1 || !isAway(runUp, here)) return false;
+    return speedBetween(fixes[oldest], fixes[oldest + 1]) >= speedBetween(runUp, here) / 2;
   }
 
   function areEndsApart() {

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../components/index.js';
+import { useRider } from '../../data/hooks/useRider.js';
+import { haptics } from '../../device/haptics.js';
+
+function Control({ onPress, ...props }) {
+  function press() {
+    haptics.tap();
+    return onPress();
+  }
+  return <Button grow busy={false} style={styles.control} onPress={press} {...props} />;
+}
+
+export function RideControls({ status }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recorder } = useRider();
+
+  function stop() {
+    const stored = recorder.finish();
+    navigation.navigate('RideSummary');
+    return stored;
+  }
+
+  if (status === 'idle') return <Control icon={Play} label={t('record.start')} onPress={recorder.begin} />;
+  return (
+    <Row>
+      <Control variant="secondary" icon={Square} label={t('record.stop')} onPress={stop} />
+      {status === 'recording' ? (
+        <Control variant="solid" icon={Pause} label={t('record.pause')} onPress={recorder.pause} />
+      ) : (
+        <Control icon={Play} label={t('record.resume')} onPress={recorder.resume} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ control: { minHeight: 68 } });

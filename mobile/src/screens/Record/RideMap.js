@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { MapView } from '../../components/map/MapView.js';
+import { trailLines } from '../../components/recording/trailLines.js';
+import { useRider } from '../../data/hooks/useRider.js';
+import { selectRideStatus } from '../../store/recording.js';
+import { colors, radii } from '../../theme/index.js';
+
+const FOLLOW_SPAN_M = 600;
+
+/** Follows the rider while recording, and shows the whole ride during a pause. */
+export function RideMap() {
+  const { t } = useTranslation();
+  const { recorder, locator } = useRider();
+  const isRecording = useSelector(selectRideStatus) === 'recording';
+  const position = useSelector((state) => state.recording.position);
+  const lines = trailLines(recorder.trail());
+  const view =
+    isRecording || lines.length === 0
+      ? { center: position ?? locator.lastFix() ?? undefined, spanM: FOLLOW_SPAN_M }
+      : { fit: lines.flatMap(({ points }) => points) };
+  const pins = position
+    ? [{ id: 'rider', lat: position.lat, lng: position.lng, shape: 'position', color: colors.accent }]
+    : [];
+  return <MapView dark label={t('record.map')} style={styles.map} {...{ lines, pins }} {...view} />;
+}
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 200, borderRadius: radii.sheet } });
