@@ -6,7 +6,7 @@ import helmet from 'helmet';
 const BUILD_DIR = fileURLToPath(new URL('../../web/dist', import.meta.url));
 
 /** Each link's path, and its folder in `web/src/pages/`. */
-const PAGES = { '/l/:slug': 'live', '/r/:slug': 'route' };
+const PAGES = { '/l/:slug': 'live', '/r/:slug': 'route', '/e/:id': 'event' };
 
 /** The pages that open with no app or sign-in. Their HTML holds no data: each page reads its own from the API. */
 export function publicPages() {

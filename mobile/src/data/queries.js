@@ -47,7 +47,7 @@ export function createQueries(rider) {
   });
   const store = async (key, value) => rider.isOpen && storage.write({ [key]: value });
 
-  async function fetchAndKeep(queryKey, fetchReply) {
+  async function fetchAndKeep(queryKey, fetchReply, keep) {
     const key = `cache/kept/${hashKey(queryKey)}`;
     if (client.getQueryData(queryKey) === undefined) {
       const kept = await storage.read(key).catch(reportFault);
@@ -55,7 +55,7 @@ export function createQueries(rider) {
     }
     try {
       const reply = await fetchReply();
-      await store(key, reply).catch(reportFault);
+      await (keep === true || keep(reply) ? store(key, reply) : storage.remove([key])).catch(reportFault);
       return reply;
     } catch (error) {
       if (isRefusal(error)) await storage.remove([key]);
@@ -95,7 +95,7 @@ export function createQueries(rider) {
       client.invalidateQueries({ predicate: ({ queryKey }) => domains.includes(queryKey[0]) }),
     /**
      * TanStack Query's options for one read. With `keep` the reply is stored until sign-out, outside the
-     * expiring cache; with `persist: false` it never reaches the disk.
+     * expiring cache, or for as long as `keep(reply)` holds. With `persist: false` it never reaches the disk.
      */
     optionsFor(endpoint, input = {}, { keep = false, persist = !keep, ...options } = {}) {
       const queryKey = queryKeyOf(endpoint, input);
@@ -103,7 +103,7 @@ export function createQueries(rider) {
         api(endpoint, cursor ? { ...input, query: { ...input.query, cursor } } : input);
       return {
         queryKey,
-        queryFn: ({ pageParam }) => (keep ? fetchAndKeep(queryKey, fetchPage) : fetchPage(pageParam)),
+        queryFn: ({ pageParam }) => (keep ? fetchAndKeep(queryKey, fetchPage, keep) : fetchPage(pageParam)),
         meta: { persist },
         ...options,
       };

@@ -3,6 +3,7 @@ import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
 import { createLiveShare } from './liveShare.js';
+import { createJoinedEvents } from './joinedEvents.js';
 import { createLocator } from './locator.js';
 import { createPhotoCache } from './media/photoCache.js';
 import { createUploads } from './media/uploads.js';
@@ -27,6 +28,7 @@ export const MANAGERS = {
   stillness: createStillness,
   live: createLiveShare,
   alerts: createAlerts,
+  joinedEvents: createJoinedEvents,
   uploads: createUploads,
   photoCache: createPhotoCache,
   taggable: createTaggable,

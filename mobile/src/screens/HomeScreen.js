@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../components/index.js';
 import { StartRide } from '../components/recording/StartRide.js';
 import { useUser } from '../data/hooks/useUser.js';
+import { Dashboard } from './Home/Dashboard.js';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function HomeScreen({ navigation }) {
         />
       }
     >
+      <Dashboard />
       <StartRide />
     </Screen>
   );

@@ -57,3 +57,9 @@ jest.mock('react-native-yamap-plus', () => {
     Polyline: 'PolylineView',
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

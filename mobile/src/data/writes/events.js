@@ -1,1 +1,12 @@
-export {};
+import { contract } from '@cyclist-safety/shared/contract';
+import { defineWrite } from '../outbox/defineWrite.js';
+
+const options = {
+  onSent: (rider) => void rider.joinedEvents.download(0),
+  refreshes: ['events', 'achievements'],
+};
+
+export const eventRequestWrite = defineWrite(contract.events.request, options);
+export const eventJoin = defineWrite(contract.events.join, options);
+export const eventLeave = defineWrite(contract.events.leave, options);
+export const eventCancellation = defineWrite(contract.events.cancel, options);

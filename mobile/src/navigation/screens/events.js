@@ -1,1 +1,7 @@
-export const eventsScreens = {};
+import { EventDetailScreen } from '../../screens/EventDetailScreen.js';
+import { RequestEventScreen } from '../../screens/RequestEventScreen.js';
+
+export const eventsScreens = {
+  RequestEvent: { path: 'events/request', getComponent: () => RequestEventScreen },
+  EventDetail: { path: 'events/:id', getComponent: () => EventDetailScreen },
+};

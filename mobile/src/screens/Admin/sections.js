@@ -1,5 +1,7 @@
+import { EventQueue } from './EventQueue.js';
+
 /**
  * The parts of the Admin screen, in the order reports, hazards, events, lessons. Each is the body of a
  * `<Screen scroll={false}>`, and is named by the text `admin.section.<name>`.
  */
-export const ADMIN_SECTIONS = {};
+export const ADMIN_SECTIONS = { events: EventQueue };

@@ -8,6 +8,8 @@ const UNITS = {
 const DATE_STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   longDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  month: { month: 'short' },
   time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 };
 
@@ -60,6 +62,8 @@ function createFormat(language) {
     },
     date: (time, zone) => calendar('date', time, zone),
     longDate: (time, zone) => calendar('longDate', time, zone),
+    weekday: (time, zone) => calendar('weekday', time, zone),
+    month: (time, zone) => calendar('month', time, zone),
     time: (time, zone) => calendar('time', time, zone) + (zone ? ` ${zone.label}` : ''),
   };
 }

@@ -1,0 +1,31 @@
+export const id = {
+  missingTitle: 'Acara tidak ditemukan',
+  missing: 'Tautannya salah, atau acara ini belum disetujui.',
+  cancelled: 'Acara ini dibatalkan',
+  done: 'Acara ini sudah selesai',
+  map: 'Peta rute',
+  meetingPoint: 'Titik kumpul',
+  near: (place) => `Dekat ${place}`,
+  checkpoints: 'Pos kumpul',
+  hazards: (count) => (count ? `${count} bahaya dilaporkan di rute` : 'Tidak ada laporan bahaya'),
+  lights: 'Bawa lampu dan pakaian reflektif.',
+  briefing: 'Arahan lengkapnya ada di aplikasi.',
+  openApp: 'Ikut lewat aplikasi',
+  openBrowser: 'Ikut lewat browser',
+};
+
+export const en = {
+  missingTitle: 'Event not found',
+  missing: 'The link is wrong, or this event has not been approved.',
+  cancelled: 'This event is cancelled',
+  done: 'This event has taken place',
+  map: 'Map of the route',
+  meetingPoint: 'Meeting point',
+  near: (place) => `Near ${place}`,
+  checkpoints: 'Checkpoints',
+  hazards: (count) => (count ? `Reported hazards on the route: ${count}` : 'No reported hazards'),
+  lights: 'Bring lights and reflective wear.',
+  briefing: 'The full briefing is in the app.',
+  openApp: 'Join in the app',
+  openBrowser: 'Join in this browser',
+};
