@@ -18,7 +18,7 @@ export const findLatestReportOf = (db, reporterId, subjectId) =>
 
 export const findPendingReports = (db, { now, after, limit }) =>
   db.query(
-    `SELECT reports.*, (SELECT display_name FROM users WHERE id = reports.user_id), media_key, caption
+    `SELECT reports.*, (SELECT display_name FROM users WHERE id = reports.user_id), media_key, caption, expires_at
      FROM reports LEFT JOIN stories ON stories.id = story_id AND expires_at > $1
      WHERE status = 'pending' AND reports.user_id NOT IN (${DELETED_IDS}) AND reporter_id NOT IN (${DELETED_IDS})
        AND ($3::timestamptz IS NULL OR (reports.created_at, reports.id) > ($3, $4))

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { id as uuid, timestamp } from '@cyclist-safety/shared/schemas/common';
 import { z } from 'zod';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, invalidField, notFound } from '../lib/errors.js';
 import { readCursor, toPage } from '../lib/paging.js';
+import { alreadyReviewed } from '../lib/review.js';
 import {
   decideReports,
   findLatestReportOf,
@@ -66,6 +66,6 @@ export const reviewReport = (ctx, id, status) =>
     if (isRemoval) await takeDownStory(ctx, report.storyId);
     const decided = await decideReports(ctx.db, { id, status, storyId: isRemoval ? report.storyId : null });
     const own = decided.find((each) => each.id === id);
-    if (!own) throw new ApiError(409, 'already_reviewed', 'This has already been decided');
+    if (!own) throw alreadyReviewed();
     return own;
   });

@@ -1,5 +1,6 @@
 import { FeedbackHost } from '../components/feedback/FeedbackHost.js';
+import { LessonKeeper } from '../components/lessons/LessonKeeper.js';
 import { StillnessPrompt } from '../components/recording/StillnessPrompt.js';
 
 /** What lies over every screen and sheet, lowest first. Each may call `useNavigation`. */
-export const OVERLAYS = [FeedbackHost, StillnessPrompt];
+export const OVERLAYS = [LessonKeeper, FeedbackHost, StillnessPrompt];

@@ -12,6 +12,7 @@ import { createRecorder } from './recorder.js';
 import { createRides } from './rides/createRides.js';
 import { createAlerts } from './sos/createAlerts.js';
 import { createSos } from './sos/createSos.js';
+import { createStories } from './stories.js';
 import { createTaggable } from './taggable.js';
 import { createStillness } from './stillness.js';
 
@@ -31,5 +32,6 @@ export const MANAGERS = {
   joinedEvents: createJoinedEvents,
   uploads: createUploads,
   photoCache: createPhotoCache,
+  stories: createStories,
   taggable: createTaggable,
 };

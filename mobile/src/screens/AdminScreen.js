@@ -23,7 +23,7 @@ export function AdminScreen({ navigation, route }) {
             onChange={(section) => navigation.setParams({ section })}
           />
         </View>
-        {Section && <Section />}
+        <Section />
       </Screen>
     </AdminOnly>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar.js';
 import { NewBadgeCard } from '../components/badges/NewBadgeCard.js';
 import { Button, IconButton, Screen, Touchable } from '../components/index.js';
+import { StoryStrip } from '../components/stories/StoryStrip.js';
 import { useRider } from '../data/hooks/useRider.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { NextBadges } from './Social/NextBadges.js';
@@ -27,6 +28,7 @@ export function SocialScreen({ navigation }) {
         </>
       }
     >
+      <StoryStrip />
       <NewBadgeCard />
       <StreakCard />
       <NextBadges />

@@ -52,7 +52,7 @@ export function NoteRow({ note: { code, severity, title, body, lesson, isNew } }
     label: [t(`briefing.severity.${severity}`), isNew && t('briefing.new'), title, body, t('briefing.lesson')]
       .filter(Boolean)
       .join('. '),
-    onPress: () => navigation.navigate('Lesson', { id: lesson }),
+    onPress: () => navigation.navigate('Lesson', { topic: lesson }),
   };
 
   return (

@@ -10,7 +10,6 @@ import { learnScreens } from './learn.js';
 import { liveScreens } from './live.js';
 import { plannerScreens } from './planner.js';
 import { recordingScreens } from './recording.js';
-import { reportsScreens } from './reports.js';
 import { ridesScreens } from './rides.js';
 import { routesScreens } from './routes.js';
 import { sosScreens } from './sos.js';
@@ -30,7 +29,6 @@ export const SCREENS = {
   ...liveScreens,
   ...plannerScreens,
   ...recordingScreens,
-  ...reportsScreens,
   ...ridesScreens,
   ...routesScreens,
   ...sosScreens,

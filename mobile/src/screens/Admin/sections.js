@@ -1,7 +1,9 @@
 import { EventQueue } from './EventQueue.js';
+import { LessonList } from './LessonList.js';
+import { ReportQueue } from './ReportQueue.js';
 
 /**
  * The parts of the Admin screen, in the order reports, hazards, events, lessons. Each is the body of a
  * `<Screen scroll={false}>`, and is named by the text `admin.section.<name>`.
  */
-export const ADMIN_SECTIONS = { events: EventQueue };
+export const ADMIN_SECTIONS = { reports: ReportQueue, events: EventQueue, lessons: LessonList };

@@ -21,9 +21,10 @@ export const report = z.object({
   createdAt: timestamp,
 });
 
-/** `mediaKey` and `caption` are null for a profile, and for a Story that has ended. */
+/** The Story's fields are null for a profile, and for a Story that has ended. */
 export const queuedReport = report.extend({
   displayName: z.string().nullable(),
   mediaKey: mediaKey.nullable(),
   caption: z.string().nullable(),
+  expiresAt: timestamp.nullable(),
 });

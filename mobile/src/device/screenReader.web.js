@@ -1,0 +1,2 @@
+// A browser does not tell, and react-native-web would always say yes.
+export const isScreenReaderOn = async () => false;

@@ -1,0 +1,69 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ask, Button, IconButton, Row, Tag } from '../../components/index.js';
+import { useRider } from '../../data/hooks/useRider.js';
+import { selectIsConnected } from '../../store/connection.js';
+
+/** The row under a Story: viewers and deleting for its author, and reporting for everyone else. */
+export function StoryActions({ story, isOwn, onOpen }) {
+  const { t } = useTranslation();
+  const { stories } = useRider();
+  const isConnected = useSelector(selectIsConnected);
+
+  async function remove() {
+    const question = {
+      title: t('stories.deleteTitle'),
+      message: t('stories.deleteMessage'),
+      yes: t('common.delete'),
+      danger: true,
+    };
+    if (await ask(question)) await stories.remove(story.id);
+  }
+
+  if (!isOwn) {
+    return (
+      <Row style={[styles.row, styles.toEnd]}>
+        <Button
+          small
+          variant="secondary"
+          icon={Flag}
+          label={t('reports.action')}
+          onPress={() => onOpen('report')}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row style={styles.row}>
+      {story.isPending ? (
+        <Tag
+          kind="warning"
+          icon={CloudUpload}
+          label={isConnected ? t('stories.sending') : t('stories.waiting')}
+          style={styles.status}
+        />
+      ) : (
+        <Button
+          small
+          variant="secondary"
+          icon={Eye}
+          label={t('stories.seenBy', { count: story.viewCount })}
+          onPress={() => onOpen('viewers')}
+          style={styles.status}
+        />
+      )}
+      <IconButton icon={Trash} label={t('stories.delete')} onPress={remove} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between', minHeight: 68, paddingHorizontal: 12, paddingVertical: 10 },
+  toEnd: { justifyContent: 'flex-end' },
+  status: { alignSelf: 'center', flexShrink: 1 },
+});
