@@ -19,7 +19,6 @@ export const id = {
     upload: { queued: 'Belum diunggah', refused: 'Ditolak server' },
     taggedBy: 'Ditandai oleh {{name}}',
     copy: 'Ini rekaman {{name}}. Awal dan akhir jejaknya disembunyikan, jadi grafik hanya mencakup bagian yang tampil.',
-    coRiders: 'Gowes bersama',
     gaps: 'GPS terputus selama {{duration}}. Bagian bergaris putus-putus, {{distance}}, dihitung sebagai garis lurus.',
     unranked: {
       title: 'Tidak dihitung untuk peringkat dan pencapaian',
@@ -71,7 +70,6 @@ export const en = {
     upload: { queued: 'Not uploaded yet', refused: 'Refused by the server' },
     taggedBy: 'Tagged by {{name}}',
     copy: '{{name}} recorded this. The start and end of the track are hidden, so the charts cover only the part shown.',
-    coRiders: 'Ridden with',
     gaps: 'GPS was lost for {{duration}}. What is dashed, {{distance}}, counts as a straight line.',
     unranked: {
       title: 'Not counted for streaks or achievements',
