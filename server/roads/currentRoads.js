@@ -5,6 +5,13 @@ import { readRoadFile, roadFileIn } from './roadFile.js';
 
 const ONLY_FOR_IMPORTS = ['wayId', 'blocked'];
 
+/** Planning threads on one shared copy of a road file. */
+export const openRoads = async (file) =>
+  createThreadPool(
+    new URL('./planning/worker.js', import.meta.url),
+    await readRoadFile(file, (name) => !ONLY_FOR_IMPORTS.includes(name)),
+  );
+
 function editionOf(file) {
   const stats = statSync(file, { throwIfNoEntry: false });
   return stats && `${stats.ino}:${stats.ctimeMs}:${stats.size}`;
@@ -17,12 +24,7 @@ const watchRoadFile = perServer((ctx) => {
   async function replace(previous, edition) {
     let pool;
     try {
-      pool =
-        edition &&
-        createThreadPool(
-          new URL('./planning/worker.js', import.meta.url),
-          await readRoadFile(file, (name) => !ONLY_FOR_IMPORTS.includes(name)),
-        );
+      pool = edition && (await openRoads(file));
     } catch (err) {
       ctx.log.error({ err }, 'The road data cannot be read');
       return previous;

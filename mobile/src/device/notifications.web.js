@@ -1,6 +1,6 @@
 const PERMISSIONS = { granted: 'granted', default: 'denied', denied: 'blocked' };
-const SIREN_HZ = 1760;
-const SIREN_SEC = 6;
+const SIREN = { hz: 1760, seconds: 6 };
+const CHIME = { hz: 880, seconds: 0.75 };
 
 const listeners = new Set();
 const closers = new Map();
@@ -8,14 +8,14 @@ const closers = new Map();
 // Safari on a phone has no Notification.
 const permission = async () => PERMISSIONS[window.Notification?.permission ?? 'denied'];
 
-function soundSiren() {
+function beep({ hz, seconds }) {
   const audio = new AudioContext();
-  const tone = new OscillatorNode(audio, { frequency: SIREN_HZ });
+  const tone = new OscillatorNode(audio, { frequency: hz });
   const volume = new GainNode(audio);
-  for (let beat = 0; beat < SIREN_SEC * 4; beat++) volume.gain.setValueAtTime(beat % 2 ? 0 : 0.4, beat / 4);
+  for (let beat = 0; beat < seconds * 4; beat++) volume.gain.setValueAtTime(beat % 2 ? 0 : 0.4, beat / 4);
   tone.connect(volume).connect(audio.destination);
   tone.start();
-  tone.stop(SIREN_SEC);
+  tone.stop(seconds);
   return () => audio.close();
 }
 
@@ -43,7 +43,8 @@ export const notifications = {
   },
   async show(notice) {
     cancel(notice.id);
-    const started = notice.alarm ? [soundSiren()] : [];
+    // A phone sounds every notification. A page in front sounds only those that ask for it.
+    const started = notice.alarm || notice.chime ? [beep(notice.alarm ? SIREN : CHIME)] : [];
     closers.set(notice.id, started);
     if (document.hidden && (await permission()) === 'granted') started.push(popUp(notice));
   },

@@ -2,6 +2,7 @@ import { createOutbox } from '../data/outbox/createOutbox.js';
 import { createQueries } from '../data/queries.js';
 import { allWrites } from '../data/writes/index.js';
 import { createAccount } from './account.js';
+import { createGuidance } from './guidance.js';
 import { createLiveShare } from './liveShare.js';
 import { createJoinedEvents } from './joinedEvents.js';
 import { createLocator } from './locator.js';
@@ -27,6 +28,7 @@ export const MANAGERS = {
   sos: createSos,
   recorder: createRecorder,
   stillness: createStillness,
+  guidance: createGuidance,
   live: createLiveShare,
   alerts: createAlerts,
   joinedEvents: createJoinedEvents,

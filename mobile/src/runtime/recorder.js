@@ -140,6 +140,12 @@ export function createRecorder(rider) {
       open({ header: { id: newId(), routeId, eventId, isSimulated, segment: -1, ...times }, fixes: [] });
       return run();
     },
+    /** Gives the ride in hand an `eventId` or a `routeId`. */
+    async link({ eventId, routeId }) {
+      Object.assign(ride.header, eventId && { eventId }, routeId && { routeId });
+      publish();
+      await persist();
+    },
     pause: async () => void (is('recording') && (await halt('paused'))),
     /** Also takes a finished ride up again. */
     async resume() {

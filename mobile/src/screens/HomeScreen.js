@@ -1,7 +1,8 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
+import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '../components/index.js';
+import { Card, IconButton, ListRow, Screen } from '../components/index.js';
 import { StartRide } from '../components/recording/StartRide.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { Dashboard } from './Home/Dashboard.js';
@@ -23,6 +24,14 @@ export function HomeScreen({ navigation }) {
     >
       <Dashboard />
       <StartRide />
+      <Card>
+        <ListRow
+          icon={Route}
+          title={t('planner.title')}
+          hint={t('planner.hint')}
+          onPress={() => navigation.navigate('Planner')}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, Screen, Tag } from '../components/index.js';
+import { GuidanceBanner } from '../components/guidance/GuidanceBanner.js';
 import { LiveShareRow } from '../components/live/LiveShareRow.js';
 import { selectRideStatus } from '../store/recording.js';
 import { BeforeStart } from './Record/BeforeStart.js';
@@ -38,6 +39,7 @@ export function RecordScreen() {
         <BeforeStart />
       ) : (
         <>
+          {isRecording && <GuidanceBanner />}
           <LiveFigures />
           <RideMap />
         </>

@@ -75,22 +75,15 @@ function readLoneNode(block, emit) {
   emit(numbers[1], numbers[8], numbers[9], tags);
 }
 
+// The columns are read side by side, so that the nodes of buildings leave no garbage behind.
 function readDenseNodes({ pbf, withTag }, emit) {
-  let [ids, lats, lngs, pairs] = [[], [], [], []];
-  pbf.readFields(
-    (field) => {
-      if (field === 1) ids = readDeltas(pbf);
-      else if (field === 8) lats = readDeltas(pbf);
-      else if (field === 9) lngs = readDeltas(pbf);
-      else if (field === 10) pairs = readNumbers(pbf);
-    },
-    null,
-    endOfValue(pbf),
-  );
-  for (let i = 0, at = 0; i < ids.length; i++, at++) {
+  const columns = pbf.readFields((field, found) => (found[field] = pbf.readBytes()), {}, endOfValue(pbf));
+  const [ids, lats, lngs, pairs] = [1, 8, 9, 10].map((field) => new PbfReader(columns[field]));
+  const nextKey = () => (pairs.pos < pairs.length ? pairs.readVarint() : 0);
+  for (let id = 0, lat = 0, lng = 0; ids.pos < ids.length;) {
     let tags = null;
-    for (; at < pairs.length && pairs[at] !== 0; at += 2) tags = withTag(tags, pairs[at], pairs[at + 1]);
-    emit(ids[i], lats[i], lngs[i], tags);
+    for (let key = nextKey(); key !== 0; key = nextKey()) tags = withTag(tags, key, pairs.readVarint());
+    emit((id += ids.readSVarint()), (lat += lats.readSVarint()), (lng += lngs.readSVarint()), tags);
   }
 }
 

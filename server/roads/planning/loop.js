@@ -1,5 +1,4 @@
 import { LOOP_TOLERANCE } from '@cyclist-safety/shared/constants/planner';
-import { KINDS } from '../profile.js';
 import { lengthOfPathM, positionsNear } from './graph.js';
 import { loopsAlongRing, loopsThroughStops, stopsWithinReach } from './loopCandidates.js';
 import { noLoop, noRoads } from './refusals.js';
@@ -49,13 +48,13 @@ function* startsNear(graph, { origin, targetM }) {
 }
 
 /** 0 for a perfect loop, and infinite for one that cannot be offered. */
-function flawOf({ graph, targetM }, path) {
+function flawOf({ graph, kinds, targetM }, path) {
   const lengthM = lengthOfPathM(path);
   const error = Math.abs(lengthM / targetM - 1);
   if (error > MAX_ERROR) return Infinity;
   const repeated = repeatedM(path) / lengthM;
   if (repeated > MAX_REPEATED_SHARE) return Infinity;
-  const onMainRoads = lengthOfPathM(path.filter(({ edge }) => KINDS[graph.edgeKind[edge]].isMain)) / lengthM;
+  const onMainRoads = lengthOfPathM(path.filter(({ edge }) => kinds[graph.edgeKind[edge]].isMain)) / lengthM;
   return error + repeated * REPEAT_WEIGHT + onMainRoads * MAIN_ROAD_WEIGHT;
 }
 

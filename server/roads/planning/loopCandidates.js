@@ -1,6 +1,5 @@
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
 import FlatQueue from 'flatqueue';
-import { KINDS } from '../profile.js';
 import { METRES_PER_UNIT, UNITS_PER_DEGREE } from '../units.js';
 import { lengthOfPathM, nearestOnEdge, withoutSpurs } from './graph.js';
 
@@ -38,7 +37,7 @@ function ringPoints(origin, heading, width, radiusM) {
   });
 }
 
-function stopNear({ graph, start, targetM }, point) {
+function stopNear({ graph, kinds, start, targetM }, point) {
   const edges = graph.index.neighbors(
     point.lng * UNITS_PER_DEGREE,
     point.lat * UNITS_PER_DEGREE,
@@ -48,7 +47,7 @@ function stopNear({ graph, start, targetM }, point) {
   );
   return nearestOnEdge(
     graph,
-    edges.find((edge) => !KINDS[graph.edgeKind[edge]].isMain) ?? edges[0] ?? start.edge,
+    edges.find((edge) => !kinds[graph.edgeKind[edge]].isMain) ?? edges[0] ?? start.edge,
     point,
   );
 }

@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { BACKWARD, BEST_RATE, FORWARD, KINDS } from '../profile.js';
+import { BACKWARD, BEST_RATE, FORWARD } from '../profile.js';
 import { METRES_PER_UNIT, squeezeAt } from '../units.js';
 
 const [FAVOURED, RIDDEN] = [1, 2];
@@ -10,9 +10,10 @@ const SEED = -1;
 
 /**
  * A* over the graph. Its arrays are as long as the graph but are never cleared, so that a search costs only
- * what it visits. `rates` gives the cost of a metre by a way's kind.
+ * what it visits.
  */
-export function createSearch(graph, rates = Float64Array.from(KINDS, ({ rate }) => rate)) {
+export function createSearch(graph, kinds) {
+  const rates = Float64Array.from(kinds, ({ rate }) => rate);
   const { arcStart, arcTo, arcEdge, vertexLat, vertexLng, edgeFrom, edgeTo, edgeLengthM, edgeKind } = graph;
   const costs = new Float32Array(vertexLat.length);
   const cameBy = new Int32Array(vertexLat.length);

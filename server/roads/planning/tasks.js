@@ -1,5 +1,6 @@
 import { decodePolyline, encodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
+import { KINDS } from '../profile.js';
 import { findMainRoadStretches, nameTurns } from './describe.js';
 import { findDirections } from './directions.js';
 import { openGraph, pointsOfPath } from './graph.js';
@@ -11,10 +12,10 @@ import { drawStreets } from './streets.js';
 // Junctions that one request may visit, which is a few seconds of work.
 const MAX_STEPS = 12_000_000;
 
-/** What a planning thread can be asked, on the arrays of a road file. `rates` replace the bicycle profile's. */
-export function createTasks(arrays, rates) {
+/** What a planning thread can be asked, on the arrays of a road file. `kinds` rate the roads. */
+export function createTasks(arrays, kinds = KINDS) {
   const graph = openGraph(arrays);
-  const search = createSearch(graph, rates);
+  const search = createSearch(graph, kinds);
   const edgesOf = createSafePathMatcher(graph);
 
   // Measured on the rounded line, so that distances agree with the client's.
@@ -31,7 +32,7 @@ export function createTasks(arrays, rates) {
     },
     loop({ origin, targetM, variant = 0, safePaths = [] }) {
       search.begin(edgesOf(safePaths), MAX_STEPS);
-      const path = findLoop(graph, search, { origin, targetM, variant });
+      const path = findLoop(graph, search, { kinds, origin, targetM, variant });
       return { ...present(path), repeatedM: Math.round(repeatedM(path)) };
     },
     describe({ polyline }) {

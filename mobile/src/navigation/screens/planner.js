@@ -1,1 +1,5 @@
-export const plannerScreens = {};
+import { PlannerScreen } from '../../screens/PlannerScreen.js';
+
+export const plannerScreens = {
+  Planner: { path: 'planner', getComponent: () => PlannerScreen },
+};

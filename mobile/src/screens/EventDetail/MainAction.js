@@ -6,6 +6,7 @@ import { Button, toast } from '../../components/index.js';
 import { useApiMutation } from '../../data/hooks/useApi.js';
 import { useRider } from '../../data/hooks/useRider.js';
 import { eventJoin } from '../../data/writes/events.js';
+import { useStartGuidedRide } from '../../hooks/useStartGuidedRide.js';
 
 function Review({ event }) {
   const navigation = useNavigation();
@@ -30,7 +31,18 @@ function Join({ event }) {
   return <Button label={t('events.join')} onPress={join} />;
 }
 
+function StartRide({ event: { id, routePolyline, turns, warnings, checkpoints } }) {
+  const { t } = useTranslation();
+  const start = useStartGuidedRide();
+  return (
+    <Button
+      label={t('guidance.startEvent')}
+      onPress={() => start({ eventId: id, polyline: routePolyline, turns, warnings, checkpoints })}
+    />
+  );
+}
+
 export function MainAction({ event }) {
   if (event.status === 'pending') return <Review event={event} />;
-  return event.isMember ? null : <Join event={event} />;
+  return event.isMember ? <StartRide event={event} /> : <Join event={event} />;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useRouteLines } from '../../components/guidance/useRouteLines.js';
 import { MapView } from '../../components/map/MapView.js';
 import { trailLines } from '../../components/recording/trailLines.js';
 import { useRider } from '../../data/hooks/useRider.js';
@@ -15,7 +16,7 @@ export function RideMap() {
   const { recorder, locator } = useRider();
   const isRecording = useSelector(selectRideStatus) === 'recording';
   const position = useSelector((state) => state.recording.position);
-  const lines = trailLines(recorder.trail());
+  const lines = [...useRouteLines(), ...trailLines(recorder.trail())];
   const view =
     isRecording || lines.length === 0
       ? { center: position ?? locator.lastFix() ?? undefined, spanM: FOLLOW_SPAN_M }

@@ -11,11 +11,12 @@ const JUST_PASSED_M = 5;
 // A cue can be announced again once the rider has been this far from where it is due.
 const FORGET_BEYOND_M = 150;
 
-/** Prepares `{polyline, turns, warnings, checkpoints}` for `advance`. */
+/** Prepares `{polyline, turns, warnings, checkpoints}` for `advance`, or a polyline with an earlier guide's `cues`. */
 export function createGuide(plan) {
   const route = indexRoute(measureRoute(decodePolyline(plan.polyline)));
   const isLoop = haversineM(route.points[0], route.points[route.points.length - 1]) <= CLOSED_WITHIN_M;
-  return { route, isLoop, cues: listCues(route, plan).map((cue, number) => ({ ...cue, number })) };
+  const cues = plan.cues ?? listCues(route, plan).map((cue, number) => ({ ...cue, number }));
+  return { route, isLoop, cues };
 }
 
 /** Plain JSON. `status` goes from `approaching` to `following`, then to `offRoute` and back, or `finished`. */

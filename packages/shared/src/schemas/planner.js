@@ -25,12 +25,10 @@ export const mainRoadStretch = z.object({
   name: z.string().nullable(),
 });
 
-export const loopDistanceKm = typedNumber(z.number().min(MIN_LOOP_KM).max(MAX_LOOP_KM));
-
 export const loopRequest = z.object({
   lat: latitude,
   lng: longitude,
-  distanceKm: loopDistanceKm,
+  distanceKm: typedNumber(z.number().min(MIN_LOOP_KM).max(MAX_LOOP_KM)),
   variant: z.int().min(0).max(1_000_000).default(0),
 });
 
