@@ -164,6 +164,19 @@ describe('reporting', () => {
   });
 });
 
+test('places are found by position and by name, by default favouring the rider’s region', async () => {
+  const firstFor = async (query) => (await sari.get(`/places/search?${query}`)).body.items[0];
+  expect((await sari.get('/places/reverse?lat=-6,1754&lng=106.8272')).body).toMatchObject({
+    name: 'Gambir, Jakarta Pusat',
+    regionCode: '31',
+    timeZone: 'Asia/Jakarta',
+  });
+  expect((await sari.get('/places/reverse?lat=1.29&lng=103.85')).body.code).toBe('outside_indonesia');
+  expect((await sari.get('/places/reverse?lat=&lng=103.85')).status).toBe(400);
+  expect(await firstFor('q=cipayung&regionCode=')).toMatchObject({ name: 'Cipayung', regionCode: '31' });
+  expect(await firstFor('q=cipayung&regionCode=32')).toMatchObject({ within: 'Kota Depok, Jawa Barat' });
+});
+
 describe('lists', () => {
   test('a region filters lists and counts, which leave out safe paths; boxes and routes cross borders', async () => {
     const [ketapang, gilimanuk] = [

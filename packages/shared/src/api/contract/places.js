@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latitude, longitude, typedNumber } from '../../schemas/common.js';
+import { latitude, longitude, page, regionCode, typedNumber } from '../../schemas/common.js';
 import { defineDomain, endpoint } from '../define.js';
 
 export const places = defineDomain('places', {
@@ -15,5 +15,23 @@ export const places = defineDomain('places', {
       timeZone: z.string(),
       distanceM: z.number(),
     }),
+  }),
+  search: endpoint('GET /places/search', {
+    summary:
+      "The 20 best matches among provinces, regencies, districts and villages, favouring one region; by default the caller's",
+    query: z.object({
+      q: z.string().max(200),
+      regionCode: z.preprocess((code) => code || undefined, regionCode.optional()).optional(),
+    }),
+    response: page(
+      z.object({
+        name: z.string(),
+        kind: z.enum(['province', 'city', 'regency', 'district', 'village']),
+        within: z.string(),
+        lat: latitude,
+        lng: longitude,
+        regionCode: z.string(),
+      }),
+    ),
   }),
 });

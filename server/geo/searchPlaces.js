@@ -1,0 +1,108 @@
+import { answersTo, wordsOf } from '@cyclist-safety/shared/places/names';
+import { villageAt } from '@cyclist-safety/shared/places/placeTable';
+import { forEachMatch, forEachNearMatch } from '@cyclist-safety/shared/places/searchIndex';
+import { placeTable, searchIndex } from './placeData.js';
+
+const { areas } = searchIndex;
+
+const MOST_RESULTS = 20;
+const MOST_WORDS = 12;
+const LEAST_LETTERS = { toSearch: 2, forTypo: 4, forTypoInPart: 6 };
+
+// A district at home outranks a far city of the same name, and a village at home does not.
+const POINTS = {
+  typed: { whole: 100, start: 55, inner: 40 },
+  mended: { whole: 50, start: 15, inner: 0 },
+  kind: { city: 30, province: 27, regency: 24, district: 10, village: 0 },
+  inRegion: 22,
+  ofKindAsked: 40,
+  splitName: -25,
+};
+
+const KIND_WORDS = new Map(
+  Object.entries({
+    province: ['provinsi', 'propinsi', 'prov'],
+    regency: ['kabupaten', 'kab'],
+    city: ['kota', 'kotamadya', 'kodya'],
+    district: ['kecamatan', 'kec', 'distrik'],
+    village: ['kelurahan', 'kel', 'desa', 'ds'],
+  }).flatMap(([kind, words]) => words.map((word) => [word, kind])),
+);
+const IDLE_WORDS = new Set(['administrasi', 'adm', 'indonesia']);
+
+const lineageOf = (area) => (area === null ? [] : [areas[area], ...lineageOf(areas[area].parent)]);
+
+/** The ways to read the words as a name followed by where it lies. "Kota" may be a rank or begin a name. */
+function* readingsOf(words) {
+  for (const first of KIND_WORDS.has(words[0]) ? [0, 1] : [0]) {
+    for (let end = words.length; end > first; end--) {
+      yield {
+        kindAsked: first ? KIND_WORDS.get(words[0]) : null,
+        text: words.slice(first, end).join(''),
+        surroundings: words.slice(end).filter((word) => !KIND_WORDS.has(word)),
+      };
+    }
+  }
+}
+
+function scoreReading({ kindAsked, text, surroundings }, regionCode, scores) {
+  const answers = new Map();
+  function isWithin(area, word) {
+    if (area === null) return false;
+    const key = `${area} ${word}`;
+    if (!answers.has(key))
+      answers.set(key, isWithin(areas[area].parent, word) || answersTo(areas[area].name, word));
+    return answers.get(key);
+  }
+
+  const scoreWith = (points, isWholeOnly) => (match) => {
+    const { place, area, startsName, endsName } = match;
+    const fit = startsName ? (endsName ? 'whole' : 'start') : 'inner';
+    if (isWholeOnly && fit !== 'whole') return;
+    if (!surroundings.every((word) => isWithin(place === area ? areas[area].parent : area, word))) return;
+    const kind = areas[place]?.kind ?? 'village';
+    const score =
+      points[fit] +
+      POINTS.kind[kind] +
+      (areas[area].regionCode === regionCode ? POINTS.inRegion : 0) +
+      (kind === kindAsked ? POINTS.ofKindAsked : 0) +
+      (surroundings.length ? POINTS.splitName : 0);
+    if (score > (scores.get(place) ?? -Infinity)) scores.set(place, score);
+  };
+
+  // Whoever has gone on to say where a place lies has finished typing its name.
+  const isFinished = surroundings.length > 0;
+  if (text.length >= LEAST_LETTERS.toSearch)
+    forEachMatch(searchIndex, text, scoreWith(POINTS.typed, isFinished));
+  if (text.length >= LEAST_LETTERS.forTypo)
+    forEachNearMatch(
+      searchIndex,
+      text,
+      scoreWith(POINTS.mended, isFinished || text.length < LEAST_LETTERS.forTypoInPart),
+    );
+}
+
+function describe(place) {
+  if (place < areas.length) {
+    const { parent, ...area } = areas[place];
+    return {
+      ...area,
+      within: lineageOf(parent)
+        .map(({ name }) => name)
+        .join(', '),
+    };
+  }
+  const { village, district, regency, ...position } = villageAt(placeTable, place - areas.length);
+  return { ...position, kind: 'village', name: village, within: `${district}, ${regency}` };
+}
+
+/** The places that best answer what someone typed, those in `regionCode` sooner. */
+export function searchPlaces(typed, regionCode) {
+  const words = wordsOf(typed).filter((word) => !IDLE_WORDS.has(word));
+  const scores = new Map();
+  for (const reading of readingsOf(words.slice(0, MOST_WORDS))) scoreReading(reading, regionCode, scores);
+  return [...scores]
+    .sort((a, b) => b[1] - a[1] || a[0] - b[0])
+    .slice(0, MOST_RESULTS)
+    .map(([place]) => describe(place));
+}
