@@ -18,7 +18,7 @@ import { Delivery, DeliveryTag } from './SosGuide/Delivery.js';
 import { Locating } from './SosGuide/Locating.js';
 import { Obstacles } from './SosGuide/Obstacles.js';
 import { LocalScript, Script } from './SosGuide/Script.js';
-import { usePlaceName } from './SosGuide/usePlaceName.js';
+import { usePlaceName } from '../hooks/usePlaceName.js';
 
 // The socket brings news sooner, where the network allows one.
 const POLL_MS = 5000;

@@ -26,7 +26,7 @@ function Rejection({ onSubmit, onCancel }) {
 }
 
 /** Approve, or reject with a reason, the item called `name`. `onDecide({status, reason})` returns a promise. */
-export function ReviewActions({ name, onDecide }) {
+export function ReviewActions({ name, canApprove = true, onDecide }) {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
 
@@ -54,7 +54,13 @@ export function ReviewActions({ name, onDecide }) {
             label={t('review.reject')}
             onPress={() => setIsRejecting(true)}
           />
-          <Button small grow label={t('review.approve')} onPress={() => decide({ status: 'approved' })} />
+          <Button
+            small
+            grow
+            label={t('review.approve')}
+            disabled={!canApprove}
+            onPress={() => decide({ status: 'approved' })}
+          />
         </Row>
       )}
     </Stack>

@@ -2,6 +2,6 @@ import { HAZARD_LOOKS } from '@cyclist-safety/shared/map/hazardOverlays';
 import { PinIcon } from './PinMarks.js';
 
 /** A hazard type's pin, for lists and legends. */
-export const HazardIcon = ({ type, hollow, size = 32 }) => (
-  <PinIcon pin={{ ...HAZARD_LOOKS[type], hollow }} size={size} boxPx={34} />
+export const HazardIcon = ({ type, size = 32 }) => (
+  <PinIcon pin={HAZARD_LOOKS[type]} size={size} boxPx={34} />
 );

@@ -15,7 +15,11 @@ export function RegionStep({ position, onDone }) {
       position={position}
       buttons={<Button grow label={t('common.next')} disabled={!regionCode} onPress={onDone} />}
     >
-      <RegionPicker value={regionCode} onChange={(code) => account.change({ regionCode: code })} />
+      <RegionPicker
+        detectsAtOnce={!regionCode}
+        value={regionCode}
+        onChange={(code) => account.change({ regionCode: code })}
+      />
     </StepFrame>
   );
 }

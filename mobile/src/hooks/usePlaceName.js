@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { places } from '../../device/places.js';
+import { places } from '../device/places.js';
 
 /** The nearest place from the phone's own table, or null while there is none for this very position. */
 export function usePlaceName({ lat, lng }) {
