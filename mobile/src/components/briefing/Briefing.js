@@ -1,7 +1,8 @@
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeNote } from '../../i18n/describeNote.js';
+import { describeNote, formatKm } from '../../i18n/describeNote.js';
 import { Card, Notice, Text } from '../index.js';
 import { byImportance, listWaypoints } from './digest.js';
 import { DistanceStrip } from './DistanceStrip.js';
@@ -11,18 +12,26 @@ import { RouteMap } from './RouteMap.js';
 import { WaypointList } from './WaypointList.js';
 import { WaypointSheet } from './WaypointSheet.js';
 
-function Changes({ warnings, clearedHazardCount }) {
+const MOST_CHANGES_NAMED = 3;
+
+function Changes({ warnings, clearedHazardCount, regionCode }) {
   const { t } = useTranslation();
-  const newCount = warnings.filter(({ isNew }) => isNew).length;
-  const sentences = [
-    newCount && t('briefing.newCount', { count: newCount }),
+  const news = byImportance(warnings.filter(({ isNew }) => isNew));
+  const lines = [
+    news.length && t('briefing.newCount', { count: news.length }),
+    ...news
+      .slice(0, MOST_CHANGES_NAMED)
+      .map(
+        (note) =>
+          `• ${describeNote(note, regionCode).title}, ${t('briefing.km', { km: formatKm(note.atKm ?? 0) })}`,
+      ),
     clearedHazardCount && t('briefing.clearedCount', { count: clearedHazardCount }),
   ];
   return (
     <Notice
-      kind={newCount ? 'warning' : 'success'}
+      kind={news.length ? 'warning' : 'success'}
       title={t('briefing.changed')}
-      message={sentences.filter(Boolean).join(' ')}
+      message={lines.filter(Boolean).join('\n')}
     />
   );
 }
@@ -53,6 +62,9 @@ export function Briefing({ event }) {
         <WaypointList {...route} />
         <Text variant="small" color="muted">
           {t('briefing.pace', { pace: Math.round(plan.paceKmh), stop: plan.stopMin })}
+        </Text>
+        <Text variant="caption" color="muted">
+          {ROAD_DATA_CREDIT}
         </Text>
       </Card>
       <Card title={t('briefing.etiquette')}>{rowsOf(etiquette.map(worded))}</Card>

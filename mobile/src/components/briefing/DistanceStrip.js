@@ -24,21 +24,15 @@ function Section({ fromKm, toKm, waypoints, onSelect }) {
   return (
     <Touchable label={label} onPress={() => onSelect(waypoints[0].id)} style={styles.section}>
       {worst && (
-        <Row
-          gap={0}
-          style={{
-            alignSelf: ['flex-start', 'center', 'flex-end'][
-              Math.min(2, Math.floor((3 * (worst.atKm - fromKm)) / (toKm - fromKm)))
-            ],
-          }}
+        <Text
+          variant="caption"
+          color={worst.type === 'pothole' ? 'warning' : 'danger'}
+          center
+          maxFontSizeMultiplier={1.2}
+          style={styles.count}
         >
-          <PinIcon pin={pinOf(worst)} size={PIN_SIZE} boxPx={34} />
-          {hazards.length > 1 && (
-            <Text variant="caption" maxFontSizeMultiplier={1}>
-              {hazards.length}
-            </Text>
-          )}
-        </Row>
+          {hazards.length}
+        </Text>
       )}
     </Touchable>
   );
@@ -112,5 +106,12 @@ const styles = StyleSheet.create({
   tick: { position: 'absolute', top: -6, width: 3, height: 14, marginLeft: -1.5, borderRadius: 2 },
   checkpoint: { position: 'absolute', top: 8, marginLeft: -PIN_SIZE / 2 },
   section: { flex: 1, minWidth: 0, height: 68 },
+  count: {
+    marginHorizontal: 2,
+    paddingVertical: 3,
+    fontWeight: '800',
+    borderRadius: radii.field,
+    backgroundColor: tones.light.tile,
+  },
   scale: { justifyContent: 'space-between' },
 });

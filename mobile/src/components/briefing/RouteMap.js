@@ -7,14 +7,18 @@ import { MapView } from '../map/MapView.js';
 import { pinOf } from './waypointLooks.js';
 
 const CLOSE_UP_M = 1200;
+const MOST_FULL_PINS = 15;
+
+const layerOf = ({ type }) => ['pothole', 'accident_prone', undefined].indexOf(type);
 
 /** The whole route with its waypoints, or a close-up of the `selected` one. */
 export function RouteMap({ points, waypoints, selected, onSelect }) {
   const { t } = useTranslation();
   const overlays = useMemo(() => {
     const { lines, areas } = hazardOverlays(waypoints);
-    // Later pins lie on top: the start over the finish of a loop, and checkpoints over hazards.
-    const stacked = [...waypoints].reverse().sort((a, b) => (b.kind === 'hazard') - (a.kind === 'hazard'));
+    // Later pins lie on top, so the start covers the finish of a loop.
+    const stacked = [...waypoints].reverse().sort((a, b) => layerOf(a) - layerOf(b));
+    const isCrowded = !selected && waypoints.length > MOST_FULL_PINS;
     return {
       areas,
       lines: [{ id: 'start', points, color: colors.accent }, ...lines],
@@ -24,6 +28,7 @@ export function RouteMap({ points, waypoints, selected, onSelect }) {
         lng: each.lng,
         selected: each === selected,
         ...pinOf(each),
+        ...(isCrowded && each.type === 'pothole' && { shape: 'dot' }),
       })),
     };
   }, [points, waypoints, selected]);

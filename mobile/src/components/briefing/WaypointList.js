@@ -10,12 +10,15 @@ const HAZARDS_AT_FIRST = 6;
 export function WaypointRow({ waypoint, regionCode, onPress }) {
   const { t } = useTranslation();
   const { title, hint } = describeWaypoint(waypoint, regionCode);
-  const news = waypoint.isNew && {
-    trailing: <Tag kind="warning" label={t('briefing.new')} style={{ alignSelf: 'center' }} />,
-    label: `${t('briefing.new')}: ${title}, ${hint}`,
-  };
+  const pin = pinOf(waypoint);
+  const news = waypoint.isNew ? t('briefing.new') : null;
   return (
-    <ListRow {...{ title, hint, onPress }} leading={<PinIcon pin={pinOf(waypoint)} size={34} />} {...news} />
+    <ListRow
+      {...{ title, hint, onPress }}
+      label={[pin.text, title, hint, news].filter(Boolean).join(', ')}
+      leading={<PinIcon pin={pin} size={34} />}
+      trailing={news && <Tag kind="warning" label={news} style={{ alignSelf: 'center' }} />}
+    />
   );
 }
 

@@ -47,6 +47,7 @@ export function listWaypoints({ startsAt, startPlace, lengthM, warnings, plan },
 
 /** Leaves out all but the `count` hazards that matter most. A new one is never left out. */
 export function withFewHazards(waypoints, count) {
-  const lesser = new Set(byImportance(waypoints.filter(({ kind }) => kind === 'hazard')).slice(count));
+  const ofType = (type) => byImportance(waypoints.filter((waypoint) => waypoint.type === type));
+  const lesser = new Set([...ofType('accident_prone'), ...ofType('pothole')].slice(count));
   return waypoints.filter((waypoint) => waypoint.isNew || !lesser.has(waypoint));
 }

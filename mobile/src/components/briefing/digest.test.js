@@ -60,7 +60,10 @@ test.each(['id', 'en'])('every rule is worded in %s with all its values', (langu
     new Set(Object.keys({ ...WARNING_RULES, ...ETIQUETTE_RULES })),
   );
 
-  const words = notes.flatMap((note) => Object.values(describeNote(note, '51', language))).join('\n');
+  const words = notes
+    .flatMap((note) => Object.values(describeNote(note, '51', language)))
+    .join('\n')
+    .replaceAll('\u00a0', ' ');
   expect(words.replace('Kopi & {{teh}}', '')).not.toMatch(/note\.|{{|undefined|NaN|null|T\d\d:/);
   expect(words).toContain('“Kopi & {{teh}}”');
   expect(words).toContain(language === 'id' ? 'km 0,5 · sekitar 05.01 WITA' : 'km 0.5 · about 05:01 WITA');

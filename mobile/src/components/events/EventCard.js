@@ -21,13 +21,14 @@ export function EventCard({ event }) {
   const navigation = useNavigation();
   const { id, title, startsAt, status } = event;
   const zone = zoneOfRegion(event.regionCode);
+  const [day, month] = [wallClock(startsAt, zone).getUTCDate(), format.month(startsAt, zone)];
   const tag = status === 'approved' ? event.isMember && 'joined' : status;
   const facts = [
     `${format.weekday(startsAt, zone)} ${format.time(startsAt, zone)}`,
     format.distance(event.lengthM),
   ].join(' · ');
   const people = [event.startPlace, t('events.riders', { count: event.memberCount })].join(' · ');
-  const label = [title, format.date(startsAt, zone), facts, people, tag && t(`events.status.${tag}`)]
+  const label = [`${day} ${month}`, title, facts, people, tag && t(`events.status.${tag}`)]
     .filter(Boolean)
     .join(', ');
 
@@ -36,10 +37,10 @@ export function EventCard({ event }) {
       <Row>
         <Stack gap={0} style={styles.date}>
           <Text variant="figure" color="accent">
-            {wallClock(startsAt, zone).getUTCDate()}
+            {day}
           </Text>
           <Text variant="overline" color="accent">
-            {format.month(startsAt, zone)}
+            {month}
           </Text>
         </Stack>
         <Stack gap={2} grow>

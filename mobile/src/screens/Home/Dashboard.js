@@ -19,7 +19,7 @@ function Tile({ name, icon: Icon, kind, query, field, screen }) {
   const spoken = figure ?? (query.error ? t('status.goneTitle') : t('common.loading'));
   return (
     <Touchable
-      label={`${t(`dashboard.${name}`)}: ${spoken}`}
+      label={`${spoken}, ${t(`dashboard.${name}`)}`}
       onPress={() => navigation.navigate(screen)}
       style={styles.tile}
     >

@@ -81,7 +81,9 @@ export function PlaceSearch({ onPick, onOpenReports, children }) {
         {typed ? (
           <IconButton icon={X} label={t('map.clearSearch')} onPress={close} />
         ) : (
-          <IconButton icon={ClipboardList} label={t('hazardReport.mine')} onPress={onOpenReports} />
+          onOpenReports && (
+            <IconButton icon={ClipboardList} label={t('hazardReport.mine')} onPress={onOpenReports} />
+          )
         )}
       </Row>
       {isSearching && <Results typed={typed.trim()} onPick={pick} />}

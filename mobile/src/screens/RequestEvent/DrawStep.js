@@ -12,6 +12,7 @@ import { useUser } from '../../data/hooks/useUser.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { describeNote } from '../../i18n/describeNote.js';
 import { colors } from '../../theme/index.js';
+import { PlaceSearch } from '../Map/PlaceSearch.js';
 
 const CITY_SPAN_M = 12_000;
 
@@ -71,7 +72,9 @@ export function DrawStep({ drawing, preview, onDone }) {
   const region = regionOf(useUser().regionCode);
   const [tool, setTool] = useState('route');
   const hasLine = drawing.points.length > 1;
-  const [view] = useState(hasLine ? { fit: drawing.points } : { center: region, spanM: CITY_SPAN_M });
+  const [view, setView] = useState(
+    hasLine ? { fit: drawing.points } : { center: region, spanM: CITY_SPAN_M },
+  );
   const briefing = hasLine ? preview?.data : null;
   const tools = ['route', 'checkpoint'].map((value) => ({
     value,
@@ -98,14 +101,16 @@ export function DrawStep({ drawing, preview, onDone }) {
 
   return (
     <Screen scroll={false} title={t('events.draw.title')} footer={footer}>
-      <MapView
-        interactive
-        label={t('briefing.map')}
-        {...view}
-        {...overlaysOf(drawing, briefing?.warnings ?? [])}
-        onPress={tool === 'route' || !hasLine ? drawing.extendTo : drawing.addCheckpoint}
-        style={styles.map}
-      />
+      <PlaceSearch onPick={(center) => setView({ center, spanM: CITY_SPAN_M / 2, viewKey: Date.now() })}>
+        <MapView
+          interactive
+          label={t('briefing.map')}
+          {...view}
+          {...overlaysOf(drawing, briefing?.warnings ?? [])}
+          onPress={tool === 'route' || !hasLine ? drawing.extendTo : drawing.addCheckpoint}
+          style={styles.map}
+        />
+      </PlaceSearch>
     </Screen>
   );
 }

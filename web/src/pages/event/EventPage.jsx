@@ -1,13 +1,13 @@
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { useMemo } from 'react';
 import { usePublicRecord } from '../../data/usePublicRecord.js';
 import { PageMap } from '../../map/PageMap.jsx';
+import { colors } from '../../ui/colors.js';
 import { useFormat, useText } from '../../ui/language.js';
 import { MessagePage, Notice, Page, WaitingPage } from '../../ui/Page.jsx';
 import * as texts from './text.js';
-
-const [ROUTE_COLOR, START_COLOR] = ['#274DD3', '#191B20'];
 
 function overlaysOf({ routePolyline, plan }) {
   const points = decodePolyline(routePolyline);
@@ -15,13 +15,13 @@ function overlaysOf({ routePolyline, plan }) {
     id: index,
     lat,
     lng,
-    color: ROUTE_COLOR,
+    color: colors.accent,
     text: String(index + 1),
   }));
   return {
     fit: points,
-    lines: [{ id: 'route', points, color: ROUTE_COLOR }],
-    pins: [...stops, { id: 'start', ...points[0], color: START_COLOR, shape: 'square', text: 'S' }],
+    lines: [{ id: 'route', points, color: colors.accent }],
+    pins: [...stops, { id: 'start', ...points[0], color: colors.accent, shape: 'square', text: 'S' }],
   };
 }
 
@@ -72,6 +72,7 @@ function Invitation({ event }) {
           </ol>
         </section>
       )}
+      <p className="muted small">{ROAD_DATA_CREDIT}</p>
     </Page>
   );
 }
