@@ -1,11 +1,12 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
-import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, ListRow, Screen } from '../components/index.js';
+import { IconButton, Screen } from '../components/index.js';
 import { StartRide } from '../components/recording/StartRide.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { Dashboard } from './Home/Dashboard.js';
+import { LastRide } from './Home/LastRide.js';
+import { RideLinks } from './Home/RideLinks.js';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -24,14 +25,8 @@ export function HomeScreen({ navigation }) {
     >
       <Dashboard />
       <StartRide />
-      <Card>
-        <ListRow
-          icon={Route}
-          title={t('planner.title')}
-          hint={t('planner.hint')}
-          onPress={() => navigation.navigate('Planner')}
-        />
-      </Card>
+      <LastRide />
+      <RideLinks />
     </Screen>
   );
 }
