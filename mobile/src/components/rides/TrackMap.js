@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme/index.js';
-import { mapBases } from '../../theme/mapColors.js';
+import { colors, tones } from '../../theme/index.js';
 import { MapView } from '../map/MapView.js';
 import { Text } from '../Text.js';
 
@@ -34,5 +33,5 @@ export function TrackMap({ solid, dashed = NONE, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  blank: { height: 140, justifyContent: 'center', padding: 24, backgroundColor: mapBases.dark.ground },
+  blank: { height: 140, justifyContent: 'center', padding: 24, backgroundColor: tones.dark.tile },
 });
