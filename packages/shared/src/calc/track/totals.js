@@ -1,7 +1,7 @@
 import { KMH_PER_MS, secondsBetween } from '../fix.js';
 import { haversineM } from '../geo.js';
 
-const MOVING_KMH = 1;
+export const MOVING_KMH = 1;
 const TOP_SPEED_SEC = 5;
 
 const roundKmh = (speedMs) => Math.round(speedMs * KMH_PER_MS * 100) / 100;
