@@ -2,13 +2,13 @@ import { useContext, useEffect } from 'react';
 import { LanguageContext, useText } from './language.js';
 import * as texts from './text.js';
 
-/** The frame of a public page. `map` lies above the content on a phone and beside it on a desktop. */
-export function Page({ title, banner, map, children }) {
+/** The frame of a public page. `map` lies beside the content, or on a phone above it unless that `isUrgent`. */
+export function Page({ title, banner, map, isUrgent, children }) {
   const { otherLanguage } = useText(texts);
   const { setLanguage } = useContext(LanguageContext);
   useEffect(() => void (document.title = `${title} · Cyclist Safety`), [title]);
   return (
-    <main className={map ? 'page with-map' : 'page'}>
+    <main className={map ? 'page with-map' : 'page'} data-urgent={isUrgent}>
       <header>
         <img src="/app/icon.svg" alt="" width="28" height="28" />
         <strong>Cyclist Safety</strong>

@@ -232,6 +232,13 @@ ul {
   color: var(--text);
 }
 
+@media (max-width: 899.9px) {
+  .page[data-urgent='true'] {
+    grid-template: 'header' auto 'banners' auto 'content' auto 'map' 1fr / minmax(0, 1fr);
+    padding-bottom: 8px;
+  }
+}
+
 @media (min-width: 900px) {
   .page.with-map {
     grid-template: 'header map' auto 'banners map' auto 'content map' 1fr / 28rem minmax(0, 1fr);

@@ -40,14 +40,26 @@ function stretchesTo(progress, endsM) {
   });
 }
 
-/** At most `most` stretches of one round length, each `{fromM, toM, movingSec, kmh}`. The last takes the rest. */
-export function splitsOf(progress, most) {
+const splitCount = (totalM, lengthM) => Math.max(1, Math.ceil(totalM / lengthM - SHORTEST_SHARE));
+
+/** Stretches of `lengthM`, each `{fromM, toM, movingSec, kmh}`. The last takes the rest. */
+export function splitsEvery(progress, lengthM) {
   const { atM: totalM, atSec } = progress.at(-1);
   if (atSec === 0) return [];
-  const countOf = (lengthM) => Math.max(1, Math.ceil(totalM / lengthM - SHORTEST_SHARE));
-  const lengthM = SPLIT_LENGTHS_M.find((candidate) => countOf(candidate) <= most) ?? totalM / most;
-  const roundEndsM = Array.from({ length: countOf(lengthM) - 1 }, (_, index) => (index + 1) * lengthM);
+  const roundEndsM = Array.from(
+    { length: splitCount(totalM, lengthM) - 1 },
+    (_, index) => (index + 1) * lengthM,
+  );
   return stretchesTo(progress, [...roundEndsM, totalM]);
+}
+
+/** At most `most` stretches of one round length. */
+export function splitsOf(progress, most) {
+  const totalM = progress.at(-1).atM;
+  return splitsEvery(
+    progress,
+    SPLIT_LENGTHS_M.find((lengthM) => splitCount(totalM, lengthM) <= most) ?? totalM / most,
+  );
 }
 
 /** The speed in km/h over each of `count` equal parts of the distance. */

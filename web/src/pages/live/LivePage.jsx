@@ -47,7 +47,8 @@ export function LivePage({ linkId }) {
   if (!view) return <WaitingPage hasFailed={isCutOff} />;
   if (!view.active) return <MessagePage title={text.endedTitle} message={text.ended} />;
 
-  const { position, ageSec, isFresh, silence } = assessShare(view, now);
+  const { position, ageSec, silence, ...fix } = assessShare(view, now);
+  const isFresh = fix.isFresh && !isCutOff;
   const name = view.riderName ?? text.someone;
   const needsHelp = Boolean(view.sos) && !view.sos.resolvedAt;
   const timeOf = (time) => format.time(time, TIME_ZONES[view.zoneLabel]);
@@ -62,6 +63,7 @@ export function LivePage({ linkId }) {
           <RiderMap position={position} label={text.map(name)} color={isFresh ? freshColor : colors.stale} />
         )
       }
+      isUrgent={needsHelp || Boolean(silence)}
       banner={
         <>
           {view.sos && <SosBanner sos={view.sos} hasPosition={Boolean(position)} {...{ name, timeOf }} />}
