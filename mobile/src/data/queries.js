@@ -93,6 +93,11 @@ export function createQueries(rider) {
     /** Outdates the reads of these domains. Resolves when those on screen have been tried again. */
     refresh: (domains) =>
       client.invalidateQueries({ predicate: ({ queryKey }) => domains.includes(queryKey[0]) }),
+    /** Takes a write's reply as the answer to a kept read, in case the network fails before it is read again. */
+    async keepReply([endpoint, input], reply) {
+      const queryKey = queryKeyOf(endpoint, input);
+      client.setQueryData(queryKey, await fetchAndKeep(queryKey, async () => reply, true));
+    },
     /**
      * TanStack Query's options for one read. With `keep` the reply is stored until sign-out, outside the
      * expiring cache, or for as long as `keep(reply)` holds. With `persist: false` it never reaches the disk.

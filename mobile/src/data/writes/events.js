@@ -1,4 +1,5 @@
 import { contract } from '@cyclist-safety/shared/contract';
+import { eventRead } from '../eventReads.js';
 import { defineWrite } from '../outbox/defineWrite.js';
 
 const options = {
@@ -7,6 +8,12 @@ const options = {
 };
 
 export const eventRequestWrite = defineWrite(contract.events.request, options);
-export const eventJoin = defineWrite(contract.events.join, options);
+export const eventJoin = defineWrite(contract.events.join, {
+  ...options,
+  async onSent(rider, _, event) {
+    await rider.queries.keepReply(eventRead(event.id), event);
+    options.onSent(rider);
+  },
+});
 export const eventLeave = defineWrite(contract.events.leave, options);
 export const eventCancellation = defineWrite(contract.events.cancel, options);
