@@ -1,5 +1,7 @@
+import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
+import { findTurns } from '@cyclist-safety/shared/calc/turns';
 import { LOOP_TOLERANCE } from '@cyclist-safety/shared/constants/planner';
-import { lengthOfPathM, positionsNear } from './graph.js';
+import { lengthOfPathM, pointsOfPath, positionsNear } from './graph.js';
 import { loopsAlongRing, loopsThroughStops, stopsWithinReach } from './loopCandidates.js';
 import { noLoop, noRoads } from './refusals.js';
 
@@ -13,6 +15,8 @@ const MAX_ERROR = LOOP_TOLERANCE - 0.005;
 // Riding out and back the same way repeats a half.
 const MAX_REPEATED_SHARE = 0.4;
 const [REPEAT_WEIGHT, MAIN_ROAD_WEIGHT] = [2, 1];
+// Up one carriageway and back down the other repeats no road, but means turning across traffic.
+const U_TURN_FLAW = 0.04;
 const FLAW_ACCEPTED_PER_RING = 0.03;
 const FLAW_ACCEPTED_AFTER_RINGS = MAX_RINGS * FLAW_ACCEPTED_PER_RING;
 
@@ -55,7 +59,10 @@ function flawOf({ graph, kinds, targetM }, path) {
   const repeated = repeatedM(path) / lengthM;
   if (repeated > MAX_REPEATED_SHARE) return Infinity;
   const onMainRoads = lengthOfPathM(path.filter(({ edge }) => kinds[graph.edgeKind[edge]].isMain)) / lengthM;
-  return error + repeated * REPEAT_WEIGHT + onMainRoads * MAIN_ROAD_WEIGHT;
+  const uTurns = findTurns(measureRoute(pointsOfPath(graph, path))).filter(
+    (turn) => turn.direction === 'u_turn',
+  );
+  return error + repeated * REPEAT_WEIGHT + onMainRoads * MAIN_ROAD_WEIGHT + uTurns.length * U_TURN_FLAW;
 }
 
 function bestLoop(plan) {
