@@ -2,7 +2,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import { StyleSheet, View } from 'react-native';
 import { avatarColors } from '../theme/avatarColors.js';
 import { colors, radii } from '../theme/index.js';
-import { Text } from './Text.js';
+import { Lettering } from './Lettering.js';
 
 function initialsOf(name) {
   const letters = name.split(' ').flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
@@ -13,13 +13,10 @@ function initialsOf(name) {
 export function Avatar({ id, name, size = 44 }) {
   const initials = initialsOf(name ?? '');
   const backgroundColor = avatarColors[parseInt(id.slice(-2), 16) % avatarColors.length];
-  const type = { fontSize: size * 0.38, lineHeight: size * 0.5, fontWeight: '800' };
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       {initials ? (
-        <Text color={colors.white} allowFontScaling={false} style={type}>
-          {initials}
-        </Text>
+        <Lettering text={initials} size={size * 0.38} color={colors.white} />
       ) : (
         <Bike color={colors.white} size={size / 2} />
       )}

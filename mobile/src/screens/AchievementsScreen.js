@@ -1,11 +1,12 @@
 import { ACHIEVEMENT_CATEGORIES } from '@cyclist-safety/shared/constants/achievements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { BadgeSheet } from '../components/badges/BadgeSheet.js';
 import { UnlockDialog } from '../components/badges/UnlockDialog.js';
 import { Button, ChipChoice, ProgressBar, QueryState, Row, Screen } from '../components/index.js';
 import { useAchievements } from '../data/hooks/useAchievements.js';
+import { gutter } from '../theme/index.js';
 import { BadgeTile } from './Achievements/BadgeTile.js';
 
 const tab = (screen) => ['Tabs', { screen }, { pop: true }];
@@ -22,6 +23,8 @@ const WAYS = {
   hostedEvents: tab('Events'),
 };
 const FILTERS = ['all', ...ACHIEVEMENT_CATEGORIES];
+
+const earnedFirst = (a, b) => Number(!a.earnedAt) - Number(!b.earnedAt);
 
 export function AchievementsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -43,15 +46,23 @@ export function AchievementsScreen({ navigation }) {
           {() => (
             <>
               <ProgressBar label={tally} share={earned / badges.length} />
-              <ChipChoice
-                label={t('achievements.filter')}
-                options={FILTERS.map((value) => ({ value, label: t(`badge.category.${value}`) }))}
-                value={filter}
-                onChange={setFilter}
-              />
+              <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={styles.strip}
+                contentContainerStyle={styles.chips}
+              >
+                <ChipChoice
+                  label={t('achievements.filter')}
+                  options={FILTERS.map((value) => ({ value, label: t(`badge.category.${value}`) }))}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </ScrollView>
               <Row gap={8} wrap style={styles.grid}>
                 {badges
                   .filter(({ category }) => filter === 'all' || category === filter)
+                  .sort(earnedFirst)
                   .map((badge) => (
                     <BadgeTile key={badge.code} badge={badge} onPress={() => setOpened(badge)} />
                   ))}
@@ -72,4 +83,8 @@ export function AchievementsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ grid: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -gutter },
+  chips: { paddingHorizontal: gutter },
+  grid: { alignItems: 'stretch' },
+});

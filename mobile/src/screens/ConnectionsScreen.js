@@ -1,5 +1,6 @@
 import { contract } from '@cyclist-safety/shared/contract';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Button, ChipChoice, EmptyState, IconButton, PagedList, Screen } from '../components/index.js';
@@ -7,8 +8,9 @@ import { hasData } from '../components/QueryState.js';
 import { FollowButton } from '../components/social/FollowButton.js';
 import { nameOf, RiderRow } from '../components/social/RiderRow.js';
 import { useApiList } from '../data/hooks/useApi.js';
-import { useRiders } from '../data/hooks/useFollows.js';
+import { useFollowChange, useRiders } from '../data/hooks/useFollows.js';
 import { useUser } from '../data/hooks/useUser.js';
+import { follow } from '../data/writes/follows.js';
 import { useCutTies } from './Profile/useCutTies.js';
 
 const OWN_LIST_FLAGS = { followers: 'followsYou', following: 'isFollowing' };
@@ -16,9 +18,17 @@ const OWN_LIST_FLAGS = { followers: 'followsYou', following: 'isFollowing' };
 function OwnFollower({ person }) {
   const { t } = useTranslation();
   const { removeFollower } = useCutTies();
+  const change = useFollowChange();
   const actions = (
     <>
-      {!person.isFollowing && <FollowButton person={person} />}
+      {!person.isFollowing && (
+        <IconButton
+          icon={UserPlus}
+          variant="primary"
+          label={`${t('social.followBack')}: ${nameOf(person)}`}
+          onPress={() => change(follow, person)}
+        />
+      )}
       <IconButton
         icon={UserMinus}
         label={`${t('social.removeFollower.action')}: ${nameOf(person)}`}

@@ -12,7 +12,7 @@ import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { metals } from '../../theme/metals.js';
-import { Text } from '../Text.js';
+import { Lettering } from '../Lettering.js';
 import { Medal } from './Medal.js';
 
 const ICONS = {
@@ -41,16 +41,7 @@ export function Badge({ badge: { fact, target, tier, earnedAt }, size = 96 }) {
       <Medal tier={tier} metal={metal} size={size} />
       <View style={[StyleSheet.absoluteFill, styles.stamp]}>
         <Icon color={metal.ink} size={size * (hasFigure ? 0.2 : 0.36)} strokeWidth={2.2} />
-        {hasFigure && (
-          <Text
-            variant="figure"
-            color={metal.ink}
-            allowFontScaling={false}
-            style={{ fontSize, lineHeight: size * 0.28, fontWeight: '900' }}
-          >
-            {target}
-          </Text>
-        )}
+        {hasFigure && <Lettering text={String(target)} size={fontSize} color={metal.ink} />}
       </View>
     </View>
   );

@@ -16,7 +16,7 @@ export function useAchievements() {
   return { query, badges: toBadges(query.data?.items) };
 }
 
-const selectIsOccupied = (state) => (state.recording?.status ?? 'idle') !== 'idle' || Boolean(state.sos.open);
+const selectIsOccupied = (state) => state.recording.status !== 'idle' || Boolean(state.sos.open);
 
 /** The unlocks that await celebration. They wait while a ride or an SOS needs the rider's attention. */
 export function useNewBadges() {

@@ -7,7 +7,7 @@ import { colors } from '../../theme/index.js';
 export function BadgeTile({ badge, onPress }) {
   const [name, status] = [badgeName(badge), badgeStatus(badge)];
   return (
-    <Card label={`${name}, ${status}`} onPress={onPress} style={styles.tile}>
+    <Card label={`${name}, ${badgeTask(badge)} ${status}`} onPress={onPress} style={styles.tile}>
       <Stack gap={4} style={styles.top}>
         <Badge badge={badge} size={100} />
         <Text variant="smallStrong" center>

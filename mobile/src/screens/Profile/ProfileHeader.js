@@ -14,7 +14,7 @@ function Count({ id, list, count }) {
   const figure = useFormat().number(count);
   return (
     <Touchable
-      label={`${label}: ${figure}`}
+      label={`${figure} ${label}`}
       onPress={() => navigation.push('Connections', { id, list })}
       style={styles.count}
     >
