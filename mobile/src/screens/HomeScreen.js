@@ -1,6 +1,7 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { NewBadgeCard } from '../components/badges/NewBadgeCard.js';
 import { IconButton, Screen } from '../components/index.js';
 import { StartRide } from '../components/recording/StartRide.js';
 import { useUser } from '../data/hooks/useUser.js';
@@ -25,6 +26,7 @@ export function HomeScreen({ navigation }) {
     >
       <Dashboard />
       <StartRide />
+      <NewBadgeCard />
       <LastRide />
       <RideLinks />
     </Screen>
