@@ -55,7 +55,7 @@ function parseTrack(text) {
 
   return rows.map(({ record, info }) => {
     const line = linesAbove + info.lines;
-    if (record.slice(titles.length).some(Boolean)) {
+    if (record[titles.length] || record.length > titles.length + 1) {
       throw new Error(`line ${line} has more cells than the header. Write decimals with a point`);
     }
     return Object.fromEntries(

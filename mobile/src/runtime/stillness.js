@@ -13,6 +13,8 @@ const NOTICE_ID = 'stillness';
 const FINE_ACTION = 'stillnessFine';
 const FREEZE_MS = 10_000;
 const WAKE_GRACE_MS = 3000;
+// A clock that is set forward looks like a freeze, after which a rider needs time to cover 20 m.
+const RIDING_GRACE_MS = 20_000;
 const PULSE_EVERY_SEC = 2;
 const NEW_SPELL = { afterMs: 30_000, fixes: 4 };
 
@@ -41,7 +43,8 @@ export function createStillness(rider) {
 
   function beginSpell({ isSpent = false } = {}) {
     const isWatching = isRecording(store.getState());
-    spell = isWatching ? { movement: createMovementLog(), askFrom: clock.now() + STILL_MS, isSpent } : null;
+    const movement = createMovementLog(spell?.movement.lastPlace());
+    spell = isWatching ? { movement, askFrom: clock.now() + STILL_MS, isSpent } : null;
     announce({ isSpent: isWatching && isSpent });
     tickAsNeeded();
   }
@@ -99,10 +102,10 @@ export function createStillness(rider) {
     if (deadline !== null) return countDown();
     if (!spell || spell.isSpent || now < spell.askFrom) return;
     if (spell.movement.hasMoved(now)) return void (spell.hasWaited = false);
+    if (!wasFrozen || spell.hasWaited) return prompt();
     // On waking, timers run before the first fix. It is waited for once, or a drowsy phone would never ask.
-    if (wasFrozen && !spell.hasWaited)
-      Object.assign(spell, { askFrom: now + WAKE_GRACE_MS, hasWaited: true });
-    else prompt();
+    const graceMs = spell.movement.wasRiding() ? RIDING_GRACE_MS : WAKE_GRACE_MS;
+    Object.assign(spell, { askFrom: now + graceMs, hasWaited: true });
   }
 
   /** A spell that has had its SOS ends only with movement that lasts, so that drift cannot send a second. */

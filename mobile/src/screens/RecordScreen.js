@@ -1,11 +1,13 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, Screen, Tag } from '../components/index.js';
 import { GuidanceBanner } from '../components/guidance/GuidanceBanner.js';
 import { LiveShareRow } from '../components/live/LiveShareRow.js';
 import { selectRideStatus } from '../store/recording.js';
+import { gutter, layout } from '../theme/index.js';
 import { BeforeStart } from './Record/BeforeStart.js';
 import { LiveFigures } from './Record/LiveFigures.js';
 import { RideControls } from './Record/RideControls.js';
@@ -35,19 +37,24 @@ export function RecordScreen() {
       footer={<RideControls status={status} />}
     >
       <RideNotices />
-      {status === 'idle' ? (
-        <BeforeStart />
-      ) : (
+      {isRecording && <GuidanceBanner />}
+      {status !== 'idle' && (
         <>
-          {isRecording && <GuidanceBanner />}
           <LiveFigures />
           <RideMap />
         </>
       )}
-      <Card>
+      <Simulation status={status} />
+      {status === 'idle' && <BeforeStart />}
+      <Card style={styles.besideSos}>
         <LiveShareRow />
       </Card>
-      <Simulation status={status} />
     </Screen>
   );
 }
+
+const SOS_ROOM = layout.sosSize + gutter;
+
+const styles = StyleSheet.create({
+  besideSos: { paddingVertical: 6, marginRight: SOS_ROOM, marginBottom: -SOS_ROOM },
+});

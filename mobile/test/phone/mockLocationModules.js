@@ -1,5 +1,5 @@
 // These two are faked below their JavaScript, so that Notifee's own checks judge every notification.
-import { NativeModules } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 
 const nativeModule = (...methods) =>
   Object.fromEntries(
@@ -26,6 +26,8 @@ NativeModules.NotifeeApiModule = {
     'stopForegroundService',
   ),
 };
+
+jest.spyOn(AppRegistry, 'registerHeadlessTask');
 
 NativeModules.WakeLock = nativeModule('acquire', 'release');
 

@@ -113,7 +113,7 @@ export function StillnessPrompt() {
 const styles = StyleSheet.create({
   cover: { backgroundColor: colors.black, outlineWidth: 0, outlineStyle: 'solid' },
   column: { alignSelf: 'center', width: '100%', maxWidth: layout.readableWidth, paddingHorizontal: gutter },
-  question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 24, paddingVertical: gutter },
+  question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, paddingVertical: gutter },
   fine: {
     justifyContent: 'center',
     minHeight: 88,

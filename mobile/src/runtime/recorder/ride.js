@@ -8,7 +8,7 @@ import { createSteadyClock } from './steadyClock.js';
 import { createTrail } from './trail.js';
 
 const SIGNAL_LOST_MS = 10_000;
-const HELD_FIXES = 14;
+const HELD_FIXES = 18;
 const SPEED_SPAN_FIXES = 4;
 
 // Rounded as for storage and upload, so that the phone and the server filter the very same numbers.

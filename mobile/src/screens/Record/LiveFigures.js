@@ -12,7 +12,7 @@ export function LiveFigures() {
   return (
     <Stack gap={4}>
       <Metric size="hero" label={t('record.distance')} value={format.km(distanceM, 2)} />
-      <Row style={styles.row}>
+      <Row wrap style={styles.row}>
         <Metric label={t('record.time')} value={format.stopwatch(elapsedSec)} style={styles.figure} />
         <Metric label={t('record.speed')} value={speed} style={styles.figure} />
         <Metric label={t('record.average')} value={format.number(avgKmh, 1)} style={styles.figure} />
@@ -21,4 +21,4 @@ export function LiveFigures() {
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, figure: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end' }, figure: { flexGrow: 1 } });

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.sheet, backgroundColor: colors.charcoal },
   map: { height: 200 },
   figures: { alignItems: 'flex-end', padding: gutter },
-  figure: { flexBasis: '40%', flexGrow: 1 },
+  figure: { minWidth: '47%' },
 });

@@ -29,9 +29,9 @@ const medianOf = (fixes) => ({
  * movement. They are held against the middle of the five minutes, which drift shifts less than any one of them,
  * and which a lap never visits.
  */
-export function createMovementLog() {
-  const fixes = [];
-  const places = [];
+export function createMovementLog(startPlace) {
+  const fixes = startPlace ? [startPlace] : [];
+  const places = [...fixes];
   let oldest = 0;
 
   function placeAt(index) {
@@ -90,6 +90,10 @@ export function createMovementLog() {
   }
 
   return {
+    lastPlace: () => places.at(-1),
+    /** Whether the rider was under way at the last fix before the five minutes. */
+    wasRiding: () =>
+      fixes.length > 0 && haversineM(places[0], places[oldest]) >= RIDING_SPEED_MS * RUN_UP_SEC,
     /** Takes fixes of any accuracy. */
     add(fix) {
       if (fix.t <= fixes.at(-1)?.t) return;

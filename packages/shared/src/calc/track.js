@@ -12,7 +12,8 @@ import { createTotals } from './track/totals.js';
  */
 export function createTrack() {
   const totals = createTotals();
-  const filter = dropImpossible(dropJumps(smooth(stride(totals))));
+  // Jumps go first, or the way back from one would look impossible, and again for those that come in pairs.
+  const filter = dropJumps(dropImpossible(dropJumps(smooth(stride(totals)))));
   let last = null;
 
   return {

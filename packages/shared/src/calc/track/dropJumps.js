@@ -4,6 +4,7 @@ import { haversineM } from '../geo.js';
 const MIN_DETOUR_M = 30;
 const SUDDEN_FACTOR = 2;
 const CRUISING_SPEED_MS = 8;
+const FASTEST_U_TURN_MS = 12;
 
 /** Drops single fixes that leap out and back. A real U-turn is told apart by its unchanged speed. */
 export function dropJumps(next) {
@@ -16,7 +17,9 @@ export function dropJumps(next) {
     const viaM = haversineM(before, held) + haversineM(held, after);
     if (viaM - directM < MIN_DETOUR_M || viaM < SUDDEN_FACTOR * directM) return false;
     const speed = viaM / secondsBetween(before, after);
-    const usualSpeed = earlier ? speedBetween(earlier, before) : CRUISING_SPEED_MS;
+    const usualSpeed = earlier
+      ? Math.min(speedBetween(earlier, before), FASTEST_U_TURN_MS)
+      : CRUISING_SPEED_MS;
     // Without an accuracy it may be a drawn or thinned track, in which a whole side trip is one point.
     return held.accuracyM == null ? isSudden(speed, usualSpeed) : speed > SUDDEN_FACTOR * usualSpeed;
   }
