@@ -45,8 +45,8 @@ function Guide({ event, navigation }) {
 
   return (
     <Screen
-      title={event.trigger === 'button' ? t('sos.guide') : t('sos.automatic')}
-      subtitle={`${format.date(event.createdAt)}, ${format.time(event.createdAt)}`}
+      title={t('sos.button')}
+      subtitle={format.time(event.createdAt)}
       actions={<DeliveryTag event={event} />}
       footer={
         <Row gap={8} wrap>

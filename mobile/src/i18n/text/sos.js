@@ -41,7 +41,7 @@ export const id = {
       sent: 'Server tidak menghubungi polisi.',
       failed: 'Server menolak SOS ini. Gunakan telepon atau SMS.',
     },
-    nobodyAlerted: 'Belum ada yang dikabari oleh server',
+    nobodyAlerted: 'Belum ada yang pasti dikabari',
     channel: { sms: 'SMS server ke {{name}}', email: 'E-mail ke {{name}}', app: 'Aplikasi {{name}}' },
     recipient: {
       waiting: 'Belum keluar. Server terus mencoba.',
@@ -147,7 +147,7 @@ export const en = {
       sent: 'The server does not call the police.',
       failed: 'The server refused this SOS. Call or text instead.',
     },
-    nobodyAlerted: 'The server has alerted nobody yet',
+    nobodyAlerted: 'No alert confirmed yet',
     channel: { sms: "Server's text to {{name}}", email: 'E-mail to {{name}}', app: "{{name}}'s app" },
     recipient: {
       waiting: 'Not out yet. The server keeps trying.',

@@ -28,7 +28,7 @@ export function Obstacles({ event }) {
         </Card>
       )}
       {event.trigger === 'inactivity' && (
-        <Notice kind="danger" message={t('sos.bystander')}>
+        <Notice kind="danger" title={t('sos.automatic')} message={t('sos.bystander')}>
           {isAlarmOn && (
             <Button small variant="solid" icon={BellOff} label={t('sos.silence')} onPress={sos.silence} />
           )}
