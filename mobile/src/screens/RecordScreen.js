@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, Screen, Tag } from '../components/index.js';
-import { GuidanceBanner } from '../components/guidance/GuidanceBanner.js';
 import { LiveShareRow } from '../components/live/LiveShareRow.js';
 import { selectRideStatus } from '../store/recording.js';
 import { gutter, layout } from '../theme/index.js';
 import { BeforeStart } from './Record/BeforeStart.js';
+import { GuidedRide } from './Record/GuidedRide.js';
 import { LiveFigures } from './Record/LiveFigures.js';
 import { RideControls } from './Record/RideControls.js';
 import { RideMap } from './Record/RideMap.js';
@@ -26,6 +26,7 @@ export function RecordScreen() {
   const { t } = useTranslation();
   const status = useSelector(selectRideStatus);
   const isSpent = useSelector((state) => state.stillness.isSpent);
+  const isGuided = useSelector((state) => state.guidance !== null);
   const isRecording = status === 'recording';
   return (
     <Screen
@@ -37,8 +38,8 @@ export function RecordScreen() {
       footer={<RideControls status={status} />}
     >
       <RideNotices />
-      {isRecording && <GuidanceBanner />}
-      {status !== 'idle' && (
+      {isGuided && <GuidedRide isRecording={isRecording} />}
+      {status !== 'idle' && !isGuided && (
         <>
           <LiveFigures />
           <RideMap />
