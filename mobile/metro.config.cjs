@@ -6,6 +6,8 @@ const BROWSER_STAND_INS = { 'react-native-linear-gradient': 'react-native-web-li
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [SHARED_DIR];
+// The browser build takes CanvasKit along as a file, so our own server serves it.
+config.resolver.assetExts.push('wasm');
 
 // A module runs when it is first used, so start-up does not wait for the card, map or place code.
 config.transformer.getTransformOptions = async () => ({

@@ -23,6 +23,7 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 jest.mock('@dr.pogodin/react-native-fs', () => require('./memoryFiles.js'));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'unknown' })) }));
+jest.mock('@shopify/react-native-skia', () => ({ loadData: () => new Promise(() => {}) }));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
