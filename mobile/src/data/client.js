@@ -17,10 +17,13 @@ export const isRefusal = (error) =>
 export const pathOf = (endpoint, params) =>
   endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
 
+// A call that asked for bytes gets its refusal as bytes too.
+const asJson = (data) => (data?.byteLength ? JSON.parse(new TextDecoder().decode(data)) : data);
+
 // A reply counts only in our own shape: a carrier's portal answers anything, with any status.
 function readReply(endpoint, { status, data, headers }) {
   if (status >= 400) {
-    const { data: refusal } = errorBody.safeParse(data);
+    const { data: refusal } = errorBody.safeParse(asJson(data));
     throw refusal ? new ApiError(status, refusal.code, refusal.message, refusal.details) : unreachable();
   }
   if (endpoint.response) {

@@ -79,7 +79,11 @@ export function StoryStrip() {
   const navigation = useNavigation();
   const { feed, rings, loadMore } = useStoryRings();
   const adding = (
-    <Tile name={t('stories.add')} label={t('stories.new')} onPress={() => navigation.navigate('NewStory')}>
+    <Tile
+      name={t('stories.add')}
+      label={t('stories.addLabel')}
+      onPress={() => navigation.navigate('NewStory')}
+    >
       <IconDisc icon={Plus} size={RING_SIZE} />
     </Tile>
   );

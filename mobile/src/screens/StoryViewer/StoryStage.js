@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Stack, Touchable } from '../../components/index.js';
 import { ReportSheet } from '../../components/reports/ReportSheet.js';
@@ -21,6 +21,9 @@ import { StoryProgress } from './StoryProgress.js';
 import { useIsWatching } from './useIsWatching.js';
 import { useStoryTouch } from './useStoryTouch.js';
 import { ViewersSheet } from './ViewersSheet.js';
+
+const MAX_WIDTH = 480;
+const TALLEST_FRAME = 16 / 9;
 
 /** Loads the Story, marks it seen once it shows, and only then loads ahead. Returns whether it shows. */
 function useShowing({ place: { story }, nextStory, nextAuthorsStory }) {
@@ -45,6 +48,7 @@ export function StoryStage({ playlist }) {
   const { place, moveStory, moveAuthor } = playlist;
   const { story, ring } = place;
   const name = nameOf(story);
+  const maxHeight = Math.min(useWindowDimensions().width, MAX_WIDTH) * TALLEST_FRAME;
 
   const [isPaused, setIsPaused] = useState(false);
   useEffect(() => void isScreenReaderOn().then((isOn) => isOn && setIsPaused(true)), []);
@@ -72,7 +76,7 @@ export function StoryStage({ playlist }) {
 
   return (
     <Animated.View style={[styles.column, touch.dragStyle]}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { maxHeight }]}>
         {/* These lie under the picture, where only screen readers and keyboards reach them. */}
         <Touchable
           label={t('stories.previous')}
@@ -115,7 +119,14 @@ export function StoryStage({ playlist }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, userSelect: 'none' },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
   frame: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
   side: { position: 'absolute', top: '20%', height: '40%', width: '30%' },
   left: { left: 0 },
