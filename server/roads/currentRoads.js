@@ -1,4 +1,7 @@
 import { statSync } from 'node:fs';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { perServer } from '../lib/context.js';
 import { createThreadPool } from '../lib/threadPool.js';
 import { readRoadFile, roadFileIn } from './roadFile.js';
@@ -17,29 +20,41 @@ function editionOf(file) {
   return stats && `${stats.ino}:${stats.ctimeMs}:${stats.size}`;
 }
 
+// V8 does not count shared memory as a reason to collect, so each import would leave a country's roads behind.
+function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+}
+
 const watchRoadFile = perServer((ctx) => {
   const file = roadFileIn(ctx.config.dataDir);
-  let current = { edition: undefined, pool: null };
+  let ready = Promise.resolve();
+  let edition;
+  let pool = null;
 
-  async function replace(previous, edition) {
-    let pool;
-    try {
-      pool = edition && (await openRoads(file));
-    } catch (err) {
-      ctx.log.error({ err }, 'The road data cannot be read');
-      return previous;
-    }
-    await (await previous)?.close();
-    return pool;
+  async function release() {
+    await pool?.close();
+    pool = null;
   }
 
-  ctx.onClose(async () => (await current.pool)?.close());
-  return () => {
-    const edition = editionOf(file);
-    if (edition !== current.edition) current = { edition, pool: replace(current.pool, edition) };
-    return current.pool;
+  async function reload() {
+    if (pool) await release().then(nextTurn).then(collectGarbage);
+    try {
+      if (edition) pool = await openRoads(file);
+    } catch (err) {
+      ctx.log.error({ err }, 'The road data cannot be read');
+      // A fault of the system may pass, unlike one of the file.
+      if (err.syscall) edition = undefined;
+    }
+  }
+
+  ctx.onClose(() => ready.then(release));
+  return (...job) => {
+    const found = editionOf(file);
+    if (found !== edition) [edition, ready] = [found, ready.then(reload)];
+    return ready.then(() => pool?.run(...job));
   };
 });
 
-/** Resolves to the planning threads on the road file as it is now, or to nothing when the server has no roads. */
-export const currentRoads = (ctx) => watchRoadFile(ctx)();
+/** Runs a planning task on the road file as it is now. Resolves to nothing when the server has no roads. */
+export const askRoads = (ctx, ...job) => watchRoadFile(ctx)(...job);

@@ -6,7 +6,7 @@ import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
 import { findTurns } from '@cyclist-safety/shared/calc/turns';
 import { perServer } from '../lib/context.js';
 import { findSafePaths } from '../repositories/hazards.js';
-import { currentRoads } from '../roads/currentRoads.js';
+import { askRoads } from '../roads/currentRoads.js';
 import { noRoads } from '../roads/planning/refusals.js';
 import { hazardsAlong } from './routeHazards.js';
 
@@ -29,9 +29,6 @@ async function inQueue(ctx, user, work) {
     riders.splice(riders.indexOf(user.id), 1);
   }
 }
-
-/** Resolves to nothing when the server has no roads. */
-const askRoads = async (ctx, ...job) => (await currentRoads(ctx))?.run(...job);
 
 /** Plans with the approved safe paths that lie within `marginM` of the box around `points`. */
 async function planAround(ctx, points, marginM, task, input) {

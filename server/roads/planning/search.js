@@ -19,7 +19,8 @@ export function createSearch(graph, kinds) {
   const cameBy = new Int32Array(vertexLat.length);
   const states = new Uint32Array(vertexLat.length);
   const marks = new Uint8Array(edgeFrom.length);
-  const queue = new FlatQueue();
+  // Each arc is queued at most once. Memory that is never written costs nothing.
+  const queue = new FlatQueue(arcTo.length + 2, Float64Array, Int32Array);
   const ridden = [];
   let favoured = [];
   let round = 0;
