@@ -63,8 +63,10 @@ export async function storePositions(db, positions, now) {
          last_at = CASE WHEN p."phoneAt" = l.phone_at THEN l.last_at ELSE p.at END,
          phone_at = p."phoneAt", heard_at = p."heardAt"
        FROM (SELECT DISTINCT ON (id) * FROM allowed ORDER BY id, "phoneAt" DESC, index DESC) p
-       WHERE l.id = p.id AND (l.last_at IS NULL OR p."phoneAt" = l.phone_at
-         OR (p.at >= l.last_at AND p."phoneAt" NOT BETWEEN l.phone_at - interval '1 minute' AND l.phone_at))
+       -- The list of ids adds no condition. It keeps the planner from scanning the table for the join.
+       WHERE l.id = ANY (ARRAY(SELECT id FROM allowed)) AND l.id = p.id
+         AND (l.last_at IS NULL OR p."phoneAt" = l.phone_at
+           OR (p.at >= l.last_at AND p."phoneAt" NOT BETWEEN l.phone_at - interval '1 minute' AND l.phone_at))
        RETURNING pg_notify($3, json_build_array($4::text || l.id, json_build_object('lastLat', l.last_lat,
          'lastLng', l.last_lng, 'accuracyM', l.accuracy_m, 'lastAt', l.last_at, 'heardAt', l.heard_at))::text)
      )

@@ -17,7 +17,10 @@ import {
   setRouteName,
 } from '../repositories/savedRoutes.js';
 import { describeRoute } from './roads.js';
-import { hazardsAlong } from './routeHazards.js';
+import { hazardsAlong, hazardsAlongPieces } from './routeHazards.js';
+
+// Each lap past the start makes a piece.
+const MOST_PIECES = 1000;
 
 function found(route) {
   if (!route) throw notFound('route');
@@ -65,33 +68,15 @@ export const shareRoute = async (ctx, user, id, showsEnds) =>
 export const revokeRouteLink = async (ctx, user, id) => found(await clearRouteLink(ctx.db, user.id, id));
 
 // Kilometres count only what is shown: counted from the true start, they would tell how far off it lies.
-async function warningsAlongPieces(ctx, pieces) {
-  const warnings = new Map();
-  let passedKm = 0;
-  const fromStart = (km) => Math.round((passedKm + km) * 10) / 10;
-  for (const piece of pieces) {
-    for (const warning of await hazardsAlong(ctx, piece)) {
-      if (warnings.has(warning.hazardId)) continue;
-      warnings.set(warning.hazardId, {
-        ...warning,
-        atKm: fromStart(warning.atKm),
-        untilKm: fromStart(warning.untilKm),
-      });
-    }
-    passedKm += pathLengthM(piece) / 1000;
-  }
-  return [...warnings.values()];
-}
-
 export async function viewSharedRoute(ctx, slug) {
   const { name, lengthM, showsEnds, polyline, privacyKey } = found(await findSharedRoute(ctx.db, slug));
   const points = decodePolyline(polyline);
-  const pieces = splitSegments(showsEnds ? points : hideEnds(points, privacyKey));
+  const pieces = splitSegments(showsEnds ? points : hideEnds(points, privacyKey)).slice(0, MOST_PIECES);
   return {
     name,
     lengthM,
     showsEnds,
     polylines: pieces.map(encodePolyline),
-    warnings: await warningsAlongPieces(ctx, pieces),
+    warnings: await hazardsAlongPieces(ctx, pieces),
   };
 }

@@ -157,12 +157,12 @@ export function createRecorder(rider) {
     /** Resolves to the saved ride's id. If it throws, the ride is still here. */
     async save({ title, collaboratorIds } = {}) {
       if (!ride) return null;
-      const { header, fixes } = ride;
+      const { header, fixes, summary } = ride;
       await close((alsoStore) => {
         const { id, startedAt, endedAt, routeId, eventId } = header;
-        const points = withinUploadLimit(fixes);
+        const [points, track] = [withinUploadLimit(fixes), summary()];
         return rider.rides.keep(
-          { id, title, startedAt, endedAt, routeId, eventId, collaboratorIds, points },
+          { id, title, startedAt, endedAt, routeId, eventId, collaboratorIds, points, track },
           alsoStore,
         );
       });

@@ -45,8 +45,10 @@ export function RouteLinkScreen({
 
   // Never queued: the screen may only say that a link is made, trimmed or ended once the server has done it.
   async function change(endpoint, body) {
-    await api(endpoint, { params: { id }, body });
-    await queries.refresh(['routes']);
+    const changes = (await api(endpoint, { params: { id }, body })) ?? { shareUrl: null };
+    const { queryKey } = queries.optionsFor(contract.routes.get, { params: { id } });
+    queries.client.setQueryData(queryKey, (route) => ({ ...route, ...changes }));
+    queries.refresh(['routes']);
   }
 
   async function setHiding(isHiding) {

@@ -19,7 +19,7 @@ export const id = {
     upload: { queued: 'Belum diunggah', refused: 'Ditolak server' },
     taggedBy: 'Ditandai oleh {{name}}',
     copy: 'Ini rekaman {{name}}. Awal dan akhir jejaknya disembunyikan, jadi grafik hanya mencakup bagian yang tampil.',
-    gaps: 'GPS terputus selama {{duration}}. Bagian bergaris putus-putus, {{distance}}, dihitung sebagai garis lurus.',
+    gaps: 'GPS terputus selama {{duration}}. Bagian putus-putus sepanjang {{distance}} dihitung sebagai garis lurus.',
     unranked: {
       title: 'Tidak dihitung untuk peringkat dan pencapaian',
       future: 'Tanggalnya di masa depan. Periksa jam ponsel Anda.',
@@ -70,7 +70,7 @@ export const en = {
     upload: { queued: 'Not uploaded yet', refused: 'Refused by the server' },
     taggedBy: 'Tagged by {{name}}',
     copy: '{{name}} recorded this. The start and end of the track are hidden, so the charts cover only the part shown.',
-    gaps: 'GPS was lost for {{duration}}. What is dashed, {{distance}}, counts as a straight line.',
+    gaps: 'GPS was lost for {{duration}}. The dashed {{distance}} is measured as the crow flies.',
     unranked: {
       title: 'Not counted for streaks or achievements',
       future: 'It is dated in the future. Check your phone’s clock.',

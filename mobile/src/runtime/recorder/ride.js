@@ -63,6 +63,7 @@ export function createRide(phoneClock, { header, fixes }) {
     header,
     fixes,
     gaps: track.gaps,
+    summary: () => ({ points: track.points, gaps: track.gaps, ...track.figures() }),
     countTime,
     resume() {
       resumedAt = clock.now();

@@ -1,5 +1,6 @@
 import { packTrack, unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
-import { dateRide, measureRide } from '@cyclist-safety/shared/calc/ride';
+import { dateRide, describeTrack, measureRide } from '@cyclist-safety/shared/calc/ride';
+import { summariseTrack } from '@cyclist-safety/shared/calc/track';
 import { MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { contract } from '@cyclist-safety/shared/contract';
 import { isRefusal } from '../../data/client.js';
@@ -57,9 +58,10 @@ export function createRides(rider) {
     /**
      * Stores a finished ride, in one step with the `{key: value}` of `alsoStore`, and queues its upload.
      * It takes the fields of `POST /rides`, with times in ISO form or epoch milliseconds. Resolves to its id.
+     * `track` is the summary of `points`, where that is at hand: on a phone it takes seconds for a long ride.
      */
     async keep(
-      { id = newId(), title = '', points, routeId = null, eventId = null, collaboratorIds, ...times },
+      { id = newId(), title = '', points, track, routeId = null, eventId = null, collaboratorIds, ...times },
       alsoStore,
     ) {
       // The phone's clock may have been changed during the ride, and that must not get it refused.
@@ -68,7 +70,7 @@ export function createRides(rider) {
       const endedAt = new Date(Math.max(new Date(times.endedAt).getTime(), startTime)).toISOString();
       const fields = { id, title, startedAt, endedAt, routeId, eventId };
       const chunks = packTrack(points);
-      const { packedPoints, gaps, start, ...figures } = measureRide({ startedAt, packedPoints: chunks });
+      const { packedPoints, gaps, start, ...figures } = describeTrack(track ?? summariseTrack(points));
       const ride = { ...fields, ...figures, userId: rider.userId, status: 'saved', synced: false };
       Object.assign(ride, dateRide(ride, store.getState().session.user.regionCode, device.clock.now()));
       await rider.outbox.add(

@@ -38,20 +38,16 @@ export const storedTrack = (points, gaps) => ({
   gaps: gaps.map(({ startT, endT, distanceM }) => ({ startT, endT, distanceM: Math.round(distanceM) })),
 });
 
-const inHundredths = (value) => Math.round(value * 100) / 100;
+/** The figures, `start` point and stored form of a summarised track. */
+export const describeTrack = ({ points, gaps, distanceM, movingSec, avgKmh, maxKmh }) => ({
+  ...{ distanceM, movingSec, avgKmh, maxKmh },
+  start: points[0],
+  ...storedTrack(points, gaps),
+});
 
-/** The figures, `start` point and stored track of an uploaded ride. */
 export function measureRide({ packedPoints, startedAt }) {
   const startTime = Date.parse(startedAt);
-  const track = summariseTrack(unpackTrack(packedPoints).filter(({ t }) => t >= startTime));
-  return {
-    distanceM: Math.round(track.distanceM),
-    movingSec: Math.round(track.movingSec),
-    avgKmh: inHundredths(track.avgKmh),
-    maxKmh: inHundredths(track.maxKmh),
-    start: track.points[0],
-    ...storedTrack(track.points, track.gaps),
-  };
+  return describeTrack(summariseTrack(unpackTrack(packedPoints).filter(({ t }) => t >= startTime)));
 }
 
 function unrankedReason({ startedAt, avgKmh }, now) {

@@ -1,22 +1,14 @@
 import { isPrecise } from '@cyclist-safety/shared/calc/fix';
 import { TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
 import { formatPosition, mapLink } from '@cyclist-safety/shared/text/sosMessage';
-import { useMemo } from 'react';
-import { PageMap } from '../../map/PageMap.jsx';
 import { colors } from '../../ui/colors.js';
 import { useFormat, useText } from '../../ui/language.js';
 import { MessagePage, Page, WaitingPage } from '../../ui/Page.jsx';
 import { assessShare } from './assessShare.js';
 import { CutOffBanner, SilenceBanner, SosBanner } from './Banners.jsx';
+import { RiderMap } from './RiderMap.jsx';
 import * as texts from './text.js';
 import { useShare } from './useShare.js';
-
-const MAP_SPAN_M = 1500;
-
-function RiderMap({ position: { lat, lng }, label, color }) {
-  const pins = useMemo(() => [{ id: 'rider', lat, lng, shape: 'position', color }], [lat, lng, color]);
-  return <PageMap label={label} center={pins[0]} spanM={MAP_SPAN_M} pins={pins} />;
-}
 
 function Position({ position, isFresh, timeOf }) {
   const text = useText(texts);
