@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { CachesDirectoryPath, mkdir, readdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { codedError } from '../lib/codedError.js';
 import { reportFault } from '../lib/reportFault.js';
 
 /** How long another app may take to read a file that it was handed. */
@@ -13,8 +14,7 @@ let written = 0;
 
 /** Throws `error` again, with a code that the app has words for if the cause is a full disk. */
 export function explainFullDisk(error) {
-  if (!DISK_FULL.test(`${error.code} ${error.message}`)) throw error;
-  throw Object.assign(new Error('The disk is full', { cause: error }), { code: 'disk_full' });
+  throw DISK_FULL.test(`${error.code} ${error.message}`) ? codedError('disk_full') : error;
 }
 
 // An app that was killed in the middle of a share leaves its file behind.

@@ -1,1 +1,8 @@
-export const cardsScreens = {};
+import { RideCardScreen } from '../../screens/RideCardScreen.js';
+
+// A swipe to the right goes to the previous layout.
+const options = { animation: 'slide_from_bottom', gestureEnabled: false };
+
+export const cardsScreens = {
+  RideCard: { path: 'rides/:id/card', getComponent: () => RideCardScreen, options },
+};

@@ -1,0 +1,45 @@
+import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { flatten, thin } from './route.js';
+import { fill, mix, rectangle, repeat, segment, stroke } from './shapes.js';
+
+const DETAIL_SHARE = 1 / 700;
+const GRID_STEP = 60;
+
+/** The server's `{major, minor}` polylines in a route's own metres. Null when there are none. */
+export function prepareStreets(route, streets) {
+  if (!route || !(streets?.major.length || streets?.minor.length)) return null;
+  const prepare = (encoded) =>
+    thin(flatten(route.origin, decodePolyline(encoded)), route.spanM * DETAIL_SHARE);
+  return { major: streets.major.map(prepare), minor: streets.minor.map(prepare) };
+}
+
+// Graph paper, which nobody can take for real streets.
+function surveyGrid(area, faint, clear) {
+  const [across, down] = [area.w, area.h].map((length) => Math.ceil(length / GRID_STEP));
+  const crosses = repeat(across * down, (index) => {
+    const [column, row] = [index % across, Math.floor(index / across)];
+    const [x, y] = [area.x + column * GRID_STEP, area.y + row * GRID_STEP];
+    return column % 3 || row % 3 ? '' : segment(x - 10, y, x + 10, y) + segment(x, y - 10, x, y + 10);
+  });
+  const lines = [
+    ...repeat(across, (column) => `M${area.x + column * GRID_STEP} ${area.y}v${area.h}`),
+    ...repeat(down, (row) => `M${area.x} ${area.y + row * GRID_STEP}h${area.w}`),
+  ];
+  return [
+    stroke(lines.join(''), faint, 2, { isBlunt: true }),
+    stroke(crosses.join(''), clear, 2, { isBlunt: true }),
+  ];
+}
+
+/** The ground of a map: its streets where they are known, and a grid elsewhere. */
+export const streetMap = (streets, view, area, { ground, ink }) => [
+  fill(rectangle(area), ground),
+  streets
+    ? [
+        stroke(view.outlineOf(streets.minor), mix(ground, ink, 0.6), 1, { isBlunt: true }),
+        streets.major.map((line) =>
+          stroke(view.outlineOf([line]), mix(ground, ink, 0.7), 3, { isBlunt: true }),
+        ),
+      ]
+    : surveyGrid(area, mix(ground, ink, 0.16), mix(ground, ink, 0.8)),
+];

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { createKit } from '../../mobile/src/components/drawing/createKit.js';
+
+const fromApp = createRequire(new URL('../../mobile/', import.meta.url));
+const WEIGHTS = {
+  light: '300Light',
+  medium: '500Medium',
+  bold: '700Bold',
+  black: '900Black',
+  italic: '900Black_Italic',
+};
+
+/** The app's drawing kit on CanvasKit, with the `Skia` that it draws with. */
+export async function openKit() {
+  globalThis.CanvasKit = await fromApp('canvaskit-wasm/bin/full/canvaskit')();
+  const Skia = fromApp('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi(globalThis.CanvasKit);
+  const read = (weight) =>
+    readFileSync(fromApp.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
+  const fontFiles = Object.entries(WEIGHTS).map(([face, weight]) => [
+    face,
+    Skia.Data.fromBytes(read(weight)),
+  ]);
+  return { Skia, ...createKit(Skia, Object.fromEntries(fontFiles)) };
+}

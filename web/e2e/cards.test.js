@@ -1,0 +1,139 @@
+import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { LAYOUTS } from '../../mobile/src/components/rideCard/layouts/index.js';
+import { importBytes, sketchExtract, streetGrid, townPoint } from '../../server/test/support/extracts.js';
+import { drawPhoto } from '../../server/test/support/photos.js';
+import { rideBody } from '../../server/test/support/rideBody.js';
+import { useTestServer } from '../../server/test/support/useTestServer.js';
+import { t } from './support/phone.js';
+import { usePhones } from './support/usePhones.js';
+
+const server = await useTestServer();
+const openPhone = await usePhones(server);
+await importBytes(server.dataDir, sketchExtract(streetGrid(20)));
+
+const choose = (phone, key) => phone.press(t(`cards.${key}`), 'radio');
+const isChosen = (phone, key) =>
+  phone.page.getByRole('radio', { name: t(`cards.${key}`), exact: true, checked: true }).waitFor();
+
+async function exportPng(phone, button = t('cards.save')) {
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.press(button)]);
+  return readFileSync(await download.path());
+}
+
+async function inSheet(phone, title, work) {
+  await phone.press(title);
+  await work();
+  await phone.press(t('common.close'));
+  await phone.lacks(title);
+}
+
+async function riderWithRide() {
+  const rider = await server.signIn();
+  const { body: ride } = await rider.post(
+    '/rides',
+    rideBody({ start: townPoint(200, 2000), distanceM: 3600 }),
+  );
+  return { rider, ride };
+}
+
+test('acceptance check 10: each of the nine layouts exports its own PNG, also offline', async () => {
+  const { rider, ride } = await riderWithRide();
+  const drawingFiles = [];
+  const beforeLoad = ({ page }) =>
+    page.on('request', (request) => /\.(wasm|ttf)/.test(request.url()) && drawingFiles.push(request.url()));
+  const phone = await openPhone({ rider, beforeLoad });
+  await phone.sees(ride.title);
+  expect(drawingFiles).toEqual([]);
+
+  await phone.press(t('rides.makeCard'));
+  await isChosen(phone, 'layout.giant');
+  expect(drawingFiles).toHaveLength(6);
+  await phone.review('card-editor');
+  await phone.context.setOffline(true);
+
+  const pictures = new Set();
+  for (const layout of Object.keys(LAYOUTS)) {
+    await choose(phone, `layout.${layout}`);
+    const png = sharp(await exportPng(phone));
+    expect(await png.metadata()).toMatchObject({ format: 'png', width: 1080, height: 1920 });
+    const pixels = await png.resize(54).raw().toBuffer();
+    expect(new Set(pixels).size, layout).toBeGreaterThan(100);
+    expect(pixels[3], layout).toBe(layout === 'sticker' ? 0 : 255);
+    pictures.add(pixels.toString('base64'));
+    await isChosen(phone, `layout.${layout}`);
+  }
+  expect(pictures.size).toBe(9);
+});
+
+test('a rider swipes, adds a photo and posts a Story, and the next card keeps all but the route’s ends', async () => {
+  const { rider, ride } = await riderWithRide();
+  const path = `rides/${ride.id}/card`;
+  const phone = await openPhone({
+    rider,
+    path,
+    beforeLoad: ({ page }) => page.route('**/*.wasm', (route) => route.abort()),
+  });
+  await phone.sees(t('status.offlineTitle'));
+  await phone.page.unroute('**/*.wasm');
+  await phone.press(t('common.retry'));
+
+  await phone.page.getByRole('img', { name: ride.title }).last().hover();
+  await phone.page.mouse.wheel(390, 0);
+  await isChosen(phone, 'layout.print');
+  await choose(phone, 'palette.sunset');
+  await inSheet(phone, t('cards.options'), async () => {
+    await choose(phone, 'size.square');
+    await phone.page.getByRole('switch', { name: t('cards.hideEnds') }).click();
+    await phone.review('card-options');
+  });
+  await phone.sees(t('cards.endsShown'));
+
+  const buffer = await drawPhoto({ width: 900, height: 600 })
+    .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '6/1 10/1 31/1' } })
+    .jpeg()
+    .toBuffer();
+  await phone.press(t('cards.addPhoto'));
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.press(t('photo.gallery')),
+  ]);
+  await chooser.setFiles({ name: 'ride.jpg', mimeType: 'image/jpeg', buffer });
+  await phone.sees(t('cards.positionHint'));
+  await phone.review('card-photo');
+  await phone.press(t('common.done'));
+  await isChosen(phone, 'layout.photo');
+  const centred = await exportPng(phone);
+  expect(await sharp(centred).metadata()).toMatchObject({ width: 1080, height: 1080 });
+  expect(centred.toString('latin1')).not.toMatch(/\0\0..(eXIf|iTXt|tEXt|zTXt)/s);
+
+  await phone.press(t('cards.addPhoto'));
+  await phone.press(t('cards.position'));
+  await phone.page.getByRole('img', { name: t('photo.chosen') }).hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(330, 400, { steps: 4 });
+  await phone.page.mouse.up();
+  await phone.press(t('common.done'));
+  expect((await exportPng(phone, t('common.share'))).equals(centred)).toBe(false);
+
+  await inSheet(phone, t('cards.addPhoto'), () => phone.press(t('cards.monochrome'), 'switch'));
+  await phone.press(t('cards.postStory'));
+  await phone.press(t('stories.post'));
+  const stories = async () => (await rider.get('/stories')).body.items;
+  await expect.poll(stories).toHaveLength(1);
+  const posted = await fetch(`${server.url}/media/${(await stories())[0].mediaKey}`, {
+    headers: { authorization: `Bearer ${rider.accessToken}` },
+  });
+  const skyTint = async (picture) => {
+    const [red, , blue] = await sharp(picture).raw().toBuffer();
+    return Math.abs(blue - red);
+  };
+  expect(await skyTint(centred)).toBeGreaterThan(8);
+  expect(await skyTint(await posted.arrayBuffer())).toBeLessThan(3);
+
+  await phone.open(path);
+  await isChosen(phone, 'layout.photo');
+  await isChosen(phone, 'palette.sunset');
+  await phone.sees(t('cards.endsHidden'));
+});
