@@ -11,6 +11,7 @@ import { handlers } from './routes/index.js';
 export function createApp(ctx) {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', ctx.config.trustedProxies);
   app.use(logRequests(ctx.log), helmet());
   mountApi(app, ctx, handlers);
   app.use('/app', browserApp());

@@ -1,30 +1,35 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
-import { originOf } from './config/index.js';
 import { openContext } from './context.js';
 import { jobKinds } from './jobs/index.js';
 import { startJobRunner } from './jobs/runner.js';
-import { OperatorError } from './lib/errors.js';
+import { listen } from './lib/listen.js';
+import { serveMetrics } from './metrics.js';
 import { serveSockets } from './realtime/sockets.js';
 import { loadBundledModules } from './services/modules.js';
 
 const DRAIN_MS = 10_000;
+const SLOWEST_UPLOAD_MS = 30 * 60_000;
+// Longer than a proxy's usual minute, and than the 5 s between live positions, which is Node's default.
+const KEEP_ALIVE_MS = 75_000;
 
 /** Opens the database, starts background work and listens. `overrides` are those of `openContext`. */
 export async function startServer(config, overrides) {
   const ctx = await openContext({ ...config }, overrides);
-  await loadBundledModules(ctx);
-  const httpServer = createServer(createApp(ctx));
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
+    createApp(ctx),
+  );
+  let url, metricsUrl;
   try {
-    await once(httpServer.listen(config.port, config.host), 'listening');
+    await loadBundledModules(ctx);
+    metricsUrl = config.metrics && (await serveMetrics(ctx, httpServer));
+    url = await listen(httpServer, config, 'HOST or PORT');
   } catch (error) {
     await ctx.close();
-    throw new OperatorError(
-      `Cannot listen on ${config.host}:${config.port} (${error.code}). Set HOST or PORT.`,
-    );
+    throw error;
   }
-  const url = originOf(config.host, httpServer.address().port);
   ctx.config.publicUrl ??= url;
 
   const jobs = startJobRunner(ctx, jobKinds);
@@ -40,5 +45,5 @@ export async function startServer(config, overrides) {
     await ctx.close();
   }
 
-  return { url, ctx, jobs, close };
+  return { url, metricsUrl, ctx, jobs, close };
 }

@@ -4,7 +4,9 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import path from 'node:path';
 import { EXPO_ENV, ROOT, runOrExit } from './run.js';
 
-const INSTALL = 'npm install --include=dev --no-audit --no-fund --loglevel=error';
+// These can run inside another npm command, whose settings they would inherit.
+const INSTALL =
+  'npm install --global=false --dry-run=false --include=dev --no-audit --no-fund --loglevel=error';
 
 /** Each step is run again when its `output` is missing or one of its `inputs` has changed. */
 const STEPS = {
@@ -12,7 +14,8 @@ const STEPS = {
     title: "Installing the server's packages",
     inputs: ['package-lock.json'],
     output: 'node_modules',
-    command: INSTALL,
+    // The `prepare` script is this very build.
+    command: `${INSTALL} --ignore-scripts`,
   },
   appPackages: {
     title: "Installing the app's packages",

@@ -21,10 +21,37 @@ const accountList = z.string().transform((list, context) =>
     }),
 );
 
+// Naming the proxies is the only way to trust one: "any" would let each caller choose their own address.
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyList = z
+  .string()
+  .transform((list) =>
+    list
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  )
+  .refine(
+    (list) => list.every((entry) => proxy.safeParse(entry).success && !entry.endsWith('/0')),
+    "must list your proxies' addresses or subnets, such as 10.0.0.0/8",
+  );
+
+const port = z.coerce.number('must be a port number').int().min(0).max(65535);
+
 const environment = z.object({
   NODE_ENV: z.string().optional(),
+  NODE_TLS_REJECT_UNAUTHORIZED: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
+  TRUSTED_PROXIES: proxyList.default(['loopback']),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   PUBLIC_URL: urlOf('http', 'https').optional(),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z
@@ -56,8 +83,6 @@ function isProduction({ NODE_ENV, HOST, PUBLIC_URL }) {
   return NODE_ENV === 'production' || !isLocal;
 }
 
-export const originOf = (host, port) => `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
-
 /** Validates the environment once, and names every fault in it. An empty variable counts as unset. */
 export function loadConfig(variables) {
   const given = Object.entries(variables)
@@ -72,6 +97,9 @@ export function loadConfig(variables) {
     production: isProduction(env),
     host: env.HOST,
     port: env.PORT,
+    trustedProxies: env.TRUSTED_PROXIES,
+    metrics: env.METRICS_PORT === undefined ? null : { host: env.METRICS_HOST, port: env.METRICS_PORT },
+    checksCertificates: env.NODE_TLS_REJECT_UNAUTHORIZED !== '0',
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,

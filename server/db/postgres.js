@@ -12,7 +12,8 @@ const runOn = (target) => (text, values) => target.query({ text, values, rowMode
 /** A PostgreSQL server. Connections that it drops are replaced, the listening one too. */
 export async function openPostgres(connectionString, log) {
   const settings = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  const pool = new pg.Pool({ ...settings, max: POOL_SIZE });
+  // PostgreSQL's JIT spends over 100 ms on compiling route checks that then run in 3.
+  const pool = new pg.Pool({ ...settings, max: POOL_SIZE, options: '-c jit=off' });
   const reportLoss = (err) => log.warn({ err }, 'A database connection was lost');
   // The pool repeats an idle connection's error, and an error event with no listener ends the process.
   pool.on('error', () => {});

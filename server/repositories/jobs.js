@@ -16,6 +16,9 @@ export const leaseDueJobs = (db, { kind, now, leaseEnd, limit }) =>
     [kind, now, leaseEnd, limit],
   );
 
+export const countDueJobs = async (db, now) =>
+  (await db.one('SELECT count(*) FROM jobs WHERE run_at <= $1', [now])).count;
+
 export const postponeJob = (db, id, runAt) =>
   db.query('UPDATE jobs SET run_at = $2 WHERE id = $1', [id, runAt]);
 

@@ -1,4 +1,6 @@
 import { contract } from '@cyclist-safety/shared/contract';
+import { perServer } from '../lib/context.js';
+import { describeApi } from '../lib/openApi.js';
 import { handle } from './handle.js';
 
 const { system } = contract;
@@ -8,6 +10,10 @@ export const systemHandlers = [
     await db.query('SELECT 1');
     return { status: 'ok' };
   }),
+  handle(
+    system.openApi,
+    perServer(({ config }) => describeApi(config.publicUrl)),
+  ),
   handle(system.settings, ({ config, messenger }) => ({
     production: config.production,
     publicUrl: config.publicUrl,

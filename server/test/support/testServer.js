@@ -28,6 +28,7 @@ export async function startTestServer(env = {}, overrides = {}) {
   return {
     url,
     dataDir,
+    metricsUrl: running.metricsUrl,
     clock,
     get ctx() {
       return running.ctx;

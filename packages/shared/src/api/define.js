@@ -9,6 +9,7 @@ const DEFAULT_WRITE_LIMIT = { count: 120, perSec: 60 };
  * @param {string} description.summary one line for the API reference
  * @param {'public'|'optional'|'rider'|'admin'} [description.access] `optional` serves the signed out too
  * @param [description.params] zod schema of the path parameters; `query` and `body` likewise
+ * @param [description.form] the fields of a multipart body, for the API reference
  * @param [description.response] zod schema of the reply, which drops every field it does not name;
  *   without it and `produces`, the reply is 204
  * @param {string} [description.produces] content type of a reply that is not JSON

@@ -7,6 +7,7 @@ export const media = defineDomain('media', {
   upload: endpoint('POST /media', {
     summary:
       'Upload a JPEG, PNG or WebP as the multipart field `file`. An optional field `id` becomes its key',
+    form: z.object({ file: z.file(), id: mediaKey.optional() }),
     bodyLimitBytes: MAX_UPLOAD_BYTES,
     rateLimit: { count: 100, perSec: 600 },
     response: z.object({ key: mediaKey, width: z.int(), height: z.int() }),

@@ -10,6 +10,11 @@ export const system = defineDomain('system', {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  openApi: endpoint('GET /openapi.json', {
+    summary: 'This API as an OpenAPI 3.1 document',
+    access: 'public',
+    response: z.looseObject({ openapi: z.string() }),
+  }),
   settings: endpoint('GET /settings', {
     summary: 'What this server can deliver, and the key for browser maps',
     access: 'public',
