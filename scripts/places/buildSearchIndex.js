@@ -24,7 +24,9 @@ function districtNames({ name, parent }, areas) {
       ? []
       : areas.filter((area) => area.parent === parent && area.name.replace(COMPASS_WORD, '') === town);
   const isNamed = withoutRank(areas[parent].name) === town || siblings.some((area) => area.name === town);
-  return siblings.length > 1 && siblings[0].name === name && !isNamed ? [name, town] : [name];
+  return siblings.length > 1 && siblings.every((area) => area.name >= name) && !isNamed
+    ? [name, town]
+    : [name];
 }
 
 export function buildSearchIndex(table) {

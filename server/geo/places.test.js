@@ -79,6 +79,7 @@ describe('search', () => {
     ['Djogdjakarta', '31', 'Kota Yogyakarta'],
     ['solo', '73', 'Kota Surakarta'],
     ['tangsel', '31', 'Kota Tangerang Selatan'],
+    ['purwokerto', '33', 'Purwokerto Barat'],
     ['Jabar', '31', 'Jawa Barat'],
     ['denp', '31', 'Kota Denpasar'],
     ['surabya', '31', 'Kota Surabaya'],

@@ -7,17 +7,28 @@ const { areas } = searchIndex;
 
 const MOST_RESULTS = 20;
 const MOST_WORDS = 12;
-const LEAST_LETTERS = { toSearch: 2, forTypo: 4, forTypoInPart: 6 };
+
+const AS_TYPED = {
+  find: forEachMatch,
+  leastLetters: 2,
+  leastLettersOfPart: 2,
+  points: { whole: 100, start: 55, inner: 40 },
+};
+const WITH_TYPO = {
+  find: forEachNearMatch,
+  leastLetters: 4,
+  leastLettersOfPart: 6,
+  points: { whole: 50, start: 15, inner: 0 },
+};
 
 // A district at home outranks a far city of the same name, and a village at home does not.
 const POINTS = {
-  typed: { whole: 100, start: 55, inner: 40 },
-  mended: { whole: 50, start: 15, inner: 0 },
   kind: { city: 30, province: 27, regency: 24, district: 10, village: 0 },
   inRegion: 22,
   ofKindAsked: 40,
   splitName: -25,
 };
+const BEYOND_DOUBT = AS_TYPED.points.whole + POINTS.inRegion;
 
 const KIND_WORDS = new Map(
   Object.entries({
@@ -45,7 +56,10 @@ function* readingsOf(words) {
   }
 }
 
-function scoreReading({ kindAsked, text, surroundings }, regionCode, scores) {
+function scoreReading({ kindAsked, text, surroundings }, way, regionCode, scores) {
+  if (text.length < way.leastLetters) return;
+  // Whoever has gone on to say where a place lies has finished typing its name.
+  const isWholeOnly = surroundings.length > 0 || text.length < way.leastLettersOfPart;
   const answers = new Map();
   function isWithin(area, word) {
     if (area === null) return false;
@@ -55,31 +69,19 @@ function scoreReading({ kindAsked, text, surroundings }, regionCode, scores) {
     return answers.get(key);
   }
 
-  const scoreWith = (points, isWholeOnly) => (match) => {
-    const { place, area, startsName, endsName } = match;
+  way.find(searchIndex, text, ({ place, area, startsName, endsName }) => {
     const fit = startsName ? (endsName ? 'whole' : 'start') : 'inner';
     if (isWholeOnly && fit !== 'whole') return;
     if (!surroundings.every((word) => isWithin(place === area ? areas[area].parent : area, word))) return;
     const kind = areas[place]?.kind ?? 'village';
     const score =
-      points[fit] +
+      way.points[fit] +
       POINTS.kind[kind] +
       (areas[area].regionCode === regionCode ? POINTS.inRegion : 0) +
       (kind === kindAsked ? POINTS.ofKindAsked : 0) +
       (surroundings.length ? POINTS.splitName : 0);
     if (score > (scores.get(place) ?? -Infinity)) scores.set(place, score);
-  };
-
-  // Whoever has gone on to say where a place lies has finished typing its name.
-  const isFinished = surroundings.length > 0;
-  if (text.length >= LEAST_LETTERS.toSearch)
-    forEachMatch(searchIndex, text, scoreWith(POINTS.typed, isFinished));
-  if (text.length >= LEAST_LETTERS.forTypo)
-    forEachNearMatch(
-      searchIndex,
-      text,
-      scoreWith(POINTS.mended, isFinished || text.length < LEAST_LETTERS.forTypoInPart),
-    );
+  });
 }
 
 function describe(place) {
@@ -100,7 +102,10 @@ function describe(place) {
 export function searchPlaces(typed, regionCode) {
   const words = wordsOf(typed).filter((word) => !IDLE_WORDS.has(word));
   const scores = new Map();
-  for (const reading of readingsOf(words.slice(0, MOST_WORDS))) scoreReading(reading, regionCode, scores);
+  const readings = [...readingsOf(words.slice(0, MOST_WORDS))];
+  for (const reading of readings) scoreReading(reading, AS_TYPED, regionCode, scores);
+  if (![...scores.values()].some((score) => score >= BEYOND_DOUBT))
+    for (const reading of readings) scoreReading(reading, WITH_TYPO, regionCode, scores);
   return [...scores]
     .sort((a, b) => b[1] - a[1] || a[0] - b[0])
     .slice(0, MOST_RESULTS)

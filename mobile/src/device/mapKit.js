@@ -5,10 +5,14 @@ export { Marker, Polygon, Polyline, Yamap };
 
 let starting = null;
 
-async function start(key) {
-  await YamapInstance.init(key);
-  return true;
-}
-
 /** Resolves to whether MapKit may be mounted: without a key that it has taken, its view crashes the app. */
-export const startMapKit = (key) => (starting ??= start(key).catch((error) => void reportFault(error)));
+export async function startMapKit(key) {
+  try {
+    await (starting ??= YamapInstance.init(key));
+    return true;
+  } catch (error) {
+    starting = null;
+    reportFault(error);
+    return false;
+  }
+}

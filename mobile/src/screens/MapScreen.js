@@ -35,7 +35,7 @@ export function MapScreen({ navigation }) {
           center={place ?? regionOf(regionCode)}
           spanM={SPANS_M[place?.kind ?? 'province']}
           viewKey={count}
-          onLocated={({ lat, lng }) => goTo({ kind: 'position', lat, lng })}
+          onLocated={(point) => goTo({ kind: 'position', ...point })}
           onReport={({ lat, lng }) =>
             navigation.navigate('ReportHazard', { lat: lat.toFixed(6), lng: lng.toFixed(6) })
           }

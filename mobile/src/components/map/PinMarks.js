@@ -2,7 +2,7 @@ import { pinStrokes, pinText } from '@cyclist-safety/shared/map/looks';
 import { Platform } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
-export const MAP_FONT = Platform.select({ web: 'system-ui, sans-serif' });
+export const MAP_FONT = Platform.select({ web: '-apple-system, Segoe UI, Roboto, sans-serif' });
 
 /** One pin's look, drawn inside an `Svg` at each of `spots`. */
 export const PinMarks = ({ pin, spots }) => (

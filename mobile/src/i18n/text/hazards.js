@@ -98,7 +98,7 @@ export const en = {
       rejected: 'Rejected',
       retired: 'Dealt with',
     },
-    near: '{{type}} near {{place}}',
+    near: '{{type}} · {{place}}',
     reported: 'Reported {{date}}',
     reportedBy: 'Reported {{date}} by {{name}}',
     photo: "The reporter's photo",

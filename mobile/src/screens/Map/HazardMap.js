@@ -1,15 +1,14 @@
 import { hazardOverlays } from '@cyclist-safety/shared/map/hazardOverlays';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, IconButton, toast } from '../../components/index.js';
+import { Button } from '../../components/index.js';
 import { nameHazard } from '../../components/map/HazardFacts.js';
+import { LocateButton } from '../../components/map/LocateButton.js';
 import { MapView } from '../../components/map/MapView.js';
 import { useHazardsIn } from '../../data/hooks/useHazards.js';
 import { haptics } from '../../device/haptics.js';
-import { useLocate } from '../../hooks/useLocate.js';
 import { colors, gutter, layout } from '../../theme/index.js';
 import { HazardSheet } from './HazardSheet.js';
 import { MapStatus } from './MapStatus.js';
@@ -24,10 +23,8 @@ function placePin(t, { kind, name, lat, lng }) {
 /** The hazards of one `type`, or of all, wherever the rider looks. `place` is their position or a search result. */
 export function HazardMap({ type, place, onLocated, onReport, ...framing }) {
   const { t } = useTranslation();
-  const locate = useLocate();
   const [viewBox, setViewBox] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
-  const [isLocating, setIsLocating] = useState(false);
   const { query, items } = useHazardsIn(viewBox && snapOutward(viewBox).join(), type);
   const selected = items.find(({ id }) => id === selectedId);
 
@@ -35,13 +32,6 @@ export function HazardMap({ type, place, onLocated, onReport, ...framing }) {
     const drawn = hazardOverlays(items, { selectedId, labelOf: (hazard) => nameHazard(t, hazard) });
     return place ? { ...drawn, pins: [placePin(t, place), ...drawn.pins] } : drawn;
   }, [items, selectedId, place, t]);
-
-  async function showPosition() {
-    setIsLocating(true);
-    const { fix, failure } = await locate().finally(() => setIsLocating(false));
-    if (fix) onLocated(fix);
-    else toast(t(`locate.${failure}`));
-  }
 
   function reportAt(point) {
     haptics.tap();
@@ -59,13 +49,7 @@ export function HazardMap({ type, place, onLocated, onReport, ...framing }) {
       {...framing}
     >
       <MapStatus query={query} isEmpty={items.length === 0} />
-      <IconButton
-        icon={LocateFixed}
-        label={t('map.locate')}
-        disabled={isLocating}
-        onPress={showPosition}
-        style={styles.locate}
-      />
+      <LocateButton label={t('map.locate')} onLocated={onLocated} />
       {viewBox && (
         <Button
           small
@@ -81,7 +65,6 @@ export function HazardMap({ type, place, onLocated, onReport, ...framing }) {
 }
 
 const styles = StyleSheet.create({
-  locate: { position: 'absolute', top: 126, right: 12 },
   report: {
     position: 'absolute',
     right: gutter + layout.sosSize + 12,

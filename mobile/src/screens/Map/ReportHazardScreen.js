@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ChipChoice, Field, Notice, Screen, Stack, Text, toast } from '../../components/index.js';
+import { LocateButton } from '../../components/map/LocateButton.js';
 import { MapView } from '../../components/map/MapView.js';
 import { PhotoField } from '../../components/media/PhotoField.js';
 import { useRider } from '../../data/hooks/useRider.js';
@@ -30,6 +31,7 @@ export function ReportHazardScreen({ navigation, route: { params } }) {
   const { regionCode } = useUser();
   const given = { lat: Number(params?.lat), lng: Number(params?.lng) };
   const start = isOnEarth(given) ? given : (regionOf(regionCode) ?? REGIONS[0]);
+  const [framing, setFraming] = useState({ center: start, viewKey: 0 });
   const [id] = useState(newId);
 
   const form = useForm({
@@ -49,6 +51,11 @@ export function ReportHazardScreen({ navigation, route: { params } }) {
   const fault =
     form.failure ?? form.errorOf('geometry') ?? (form.errorOf('type') && t('hazardReport.chooseType'));
 
+  function moveTo(position) {
+    form.set('geometry', geometryAt(position));
+    setFraming(({ viewKey }) => ({ center: position, viewKey: viewKey + 1 }));
+  }
+
   const footer = (
     <>
       <Notice kind="danger" message={fault} />
@@ -66,12 +73,14 @@ export function ReportHazardScreen({ navigation, route: { params } }) {
         <MapView
           interactive
           label={t('hazardReport.where')}
-          center={start}
+          {...framing}
           spanM={SPAN_M}
           pins={[{ id, ...point, color: colors.accent, selected: true, ...HAZARD_LOOKS[type] }]}
           onPress={(tapped) => form.set('geometry', geometryAt(tapped))}
           style={styles.map}
-        />
+        >
+          <LocateButton label={t('detectRegion.button')} onLocated={moveTo} />
+        </MapView>
         <Text variant="small" color="muted">
           {t('hazardReport.move')}
         </Text>

@@ -7,7 +7,7 @@ import { measureRoute, pointAt } from './routeMeasure.js';
 
 // A millimetre more, so that rounding cannot drop a hazard at exactly the limit.
 const REACH_DEGREES = (HAZARD_REACH_M + 0.001) / METRES_PER_DEGREE;
-const SHORTEST_CORRIDOR_BOX_M = 500;
+const SHORTEST_CORRIDOR_BOX_M = 1000;
 const MOST_CORRIDOR_BOXES = 1000;
 
 const measure = (points) => measureRoute(points.length > 1 ? points : [points[0], points[0]]);

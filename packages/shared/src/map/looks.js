@@ -27,7 +27,7 @@ const SHAPES = {
   dot: { body: disc(6) },
   position: { body: disc(7), glow: disc(20) },
   alertTriangle: { body: TRIANGLE, mark: 'm0-5v6m0 4.6v.1' },
-  holeDiamond: { body: DIAMOND, mark: 'm-7-1.5h2.5c1 7.5 8 7.5 9 0h2.5' },
+  holeDiamond: { body: DIAMOND, mark: 'm-8-2h3l1.5 5.5l3-2l3 2.5l2.5-6h3' },
   tickSquare: { body: SQUARE, mark: 'm-5 0l3.5 4l6.5-8' },
 };
 
@@ -68,7 +68,7 @@ export function pinStrokes(pin, spots) {
     glow && { d: repeated(glow), fill: pin.color, fillOpacity: 0.25 },
     { d: repeated(body), fill: pen.stroke, ...pen, strokeWidth: 4.5 },
     { d: repeated(body), fill: pin.hollow ? PAPER : pin.color },
-    mark && !pin.text && { d: repeated(mark), fill: 'none', ...pen, strokeWidth: 2.4 },
+    mark && !pin.text && { d: repeated(mark), fill: 'none', ...pen, strokeWidth: 2.2 },
   ].filter(Boolean);
 }
 

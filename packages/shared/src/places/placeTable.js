@@ -6,7 +6,7 @@ import { packedRows } from './packedRows.js';
 
 const SOUTH_WEST = { lat: -12, lng: 94 };
 const STEPS_PER_DEGREE = 10_000;
-const NAMES_PER_CHUNK = 32;
+const NAMES_PER_CHUNK = 16;
 // The country's outline is rough along land borders, so a village this near settles the matter.
 const SURELY_INSIDE_M = 6000;
 
@@ -29,12 +29,17 @@ function inTreeOrder(rows, axis = 'x') {
 }
 
 const inChunks = (names) =>
-  Array.from({ length: Math.ceil(names.length / NAMES_PER_CHUNK) }, (_, chunk) =>
-    names.slice(chunk * NAMES_PER_CHUNK, (chunk + 1) * NAMES_PER_CHUNK).join('|'),
+  Array.from(
+    { length: Math.ceil(names.length / NAMES_PER_CHUNK) },
+    (_, chunk) => `${names.slice(chunk * NAMES_PER_CHUNK, (chunk + 1) * NAMES_PER_CHUNK).join('|')}|`,
   );
 
-const nameAt = (chunks, index) =>
-  chunks[Math.floor(index / NAMES_PER_CHUNK)].split('|')[index % NAMES_PER_CHUNK];
+function nameAt(chunks, index) {
+  const chunk = chunks[Math.floor(index / NAMES_PER_CHUNK)];
+  let start = 0;
+  for (let before = index % NAMES_PER_CHUNK; before > 0; before--) start = chunk.indexOf('|', start) + 1;
+  return chunk.slice(start, chunk.indexOf('|', start));
+}
 
 /** Villages are `{name, lat, lng, district, regency}`, the last two being indices. Regencies are `[regionCode, name]`. */
 export function packPlaceTable({ villages, districts, regencies, outline }) {
@@ -103,16 +108,16 @@ export function placeNear(table, point) {
   const { index, distanceM } = nearestVillage(table, point);
   const isInside = distanceM <= SURELY_INSIDE_M || table.outline.some((rings) => isInsideRings(point, rings));
   if (!isInside) return null;
-  const { village, district, regency, regionCode, ...centre } = villageAt(table, index);
-  const wider = [district, withoutRank(regency)].find((name) => name !== village);
+  const { village, district, regency, regionCode, lat, lng } = villageAt(table, index);
+  const wider = district === village ? withoutRank(regency) : district;
   return {
-    name: wider ? `${village}, ${wider}` : village,
+    name: wider === village ? village : `${village}, ${wider}`,
     village,
     district,
     regency,
     regionCode,
     timeZone: zoneOfRegion(regionCode).iana,
-    centre,
+    centre: { lat, lng },
     distanceM: Math.round(distanceM),
   };
 }

@@ -4,7 +4,6 @@ import { wordsOf } from './names.js';
 import { packedRows } from './packedRows.js';
 
 const END = ' ';
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 const startRows = packedRows({ at: 4, place: 3, area: 2 });
 
@@ -62,13 +61,17 @@ export function forEachMatch(index, text, visit, within) {
 export function forEachNearMatch(index, text, visit) {
   let within;
   for (let slip = 0; slip < text.length; slip++) {
-    const [head, tail] = [text.slice(0, slip), text.slice(slip)];
+    const [head, typed, rest] = [text.slice(0, slip), text[slip], text.slice(slip + 1)];
     within = rangeOf(index, head, within);
-    if (within[0] === within[1]) return;
-    const after = tail.slice(1);
-    const tails = new Set([after, after.slice(0, 1) + tail[0] + after.slice(1)]);
-    for (const letter of ALPHABET) tails.add(letter + tail).add(letter + after);
-    tails.delete(tail);
-    for (const mended of tails) forEachMatch(index, head + mended, visit, within);
+    forEachMatch(index, head + rest, visit, within);
+    // Only the letters that follow `head` in some name are worth trying.
+    for (let row = within[0]; row < within[1];) {
+      const letter = index.letters[startRows.at(index.starts, row) + slip];
+      const branch = [row, (row = firstNotBefore(index, `${head}${letter}~`, [row, within[1]]))];
+      if (letter === END || letter === typed) continue;
+      forEachMatch(index, head + letter + rest, visit, branch);
+      forEachMatch(index, head + letter + typed + rest, visit, branch);
+      if (letter === rest[0]) forEachMatch(index, head + letter + typed + rest.slice(1), visit, branch);
+    }
   }
 }
