@@ -150,14 +150,17 @@ test('positions are taken with a refreshed token, and refused after sign-out', a
   expect((await move()).status).toBe(401);
 });
 
-test.runIf(server.ctx.config.databaseUrl)('a viewer on another server follows the rider', async () => {
-  const other = await startServer({ ...server.ctx.config, port: 0 }, { clock: server.clock });
-  onTestFinished(other.close);
-  const { path, move } = await startSharing();
-  const latest = await watch(path, other.url);
-  await move();
-  await expect.poll(() => latest().lastLng).toBe(MONAS.lng);
-});
+// The embedded database belongs to one process.
+if (server.ctx.config.databaseUrl) {
+  test('a viewer on another server follows the rider', async () => {
+    const other = await startServer({ ...server.ctx.config, port: 0 }, { clock: server.clock });
+    onTestFinished(other.close);
+    const { path, move } = await startSharing();
+    const latest = await watch(path, other.url);
+    await move();
+    await expect.poll(() => latest().lastLng).toBe(MONAS.lng);
+  });
+}
 
 test('a link ends after 12 h, and an SOS left open that long does not alarm the next one', async () => {
   const { rider, share, move, view } = await startSharing();
