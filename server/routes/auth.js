@@ -8,6 +8,6 @@ const { auth } = contract;
 export const authHandlers = [
   handle(auth.requestCode, (ctx, { body, language }) => sendCode(ctx, body, language)),
   handle(auth.verifyCode, (ctx, { body, language }) => signInWithCode(ctx, body, language)),
-  handle(auth.refresh, (ctx, { body }) => refreshSession(ctx, body.refreshToken)),
+  handle(auth.refresh, (ctx, { body }) => refreshSession(ctx, body)),
   handle(auth.signOut, (ctx, { body }) => closeSession(ctx, body.refreshToken)),
 ];

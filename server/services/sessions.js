@@ -68,13 +68,14 @@ const mayHaveLostReply = (ctx, session, generation) =>
   (session.seenGeneration < session.generation || ctx.clock.iso(-REFRESH_GRACE_MS) < session.rotatedAt);
 
 /** Rotates the refresh token. Use of a spent one means it was copied, and ends the session. */
-export async function refreshSession(ctx, refreshToken) {
+export async function refreshSession(ctx, { refreshToken, couldNotStore }) {
   const { sessionId, generation } = readToken(ctx, refreshToken, 'refresh');
   const current = await inTransaction(ctx, async (ctx) => {
     const session = await lockSession(ctx.db, sessionId, ctx.clock.iso());
     if (!session) return null;
     if (generation === session.generation) return rotateSession(ctx.db, { id: sessionId, ...renewal(ctx) });
-    if (mayHaveLostReply(ctx, session, generation)) return session;
+    if (mayHaveLostReply(ctx, session, generation))
+      return couldNotStore ? { id: sessionId, generation } : session;
     await deleteSession(ctx.db, sessionId);
     return null;
   });

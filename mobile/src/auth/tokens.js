@@ -16,9 +16,15 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
   let isUnsaved = false;
   let refreshing = null;
 
+  const store = (pair) =>
+    waitAtMost(
+      clock,
+      KEYCHAIN_WAIT_MS,
+      keychain.write(serialise({ userId, ...pair })).then(() => true),
+    );
+
   async function save() {
-    const saved = keychain.write(serialise({ userId, ...tokens })).then(() => (isUnsaved = false));
-    await waitAtMost(clock, KEYCHAIN_WAIT_MS, saved);
+    if (await store(tokens)) isUnsaved = false;
   }
 
   async function adopt({ accessToken, refreshToken }) {
@@ -38,19 +44,25 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
     return tokens;
   }
 
-  function refresh({ refreshToken }) {
-    refreshing ??= call(contract.auth.refresh, { body: { refreshToken } })
-      .then(
-        // A sign-in or sign-out during the call wins over its reply.
-        (renewed) => tokens?.refreshToken === refreshToken && adopt(renewed),
-        (error) => {
-          if (error.status === 401 && tokens?.refreshToken === refreshToken) onExpiry(true);
-          throw error;
-        },
-      )
-      .finally(() => (refreshing = null));
-    return refreshing;
+  async function renew({ refreshToken }) {
+    // A sign-in or sign-out during a call wins over its reply.
+    const isStillHeld = () => tokens?.refreshToken === refreshToken;
+    try {
+      let renewed = await call(contract.auth.refresh, { body: { refreshToken } });
+      // Using the new pair would spend the stored one, and the next start would find the rider signed out.
+      if (isStillHeld() && !(await store(renewed))) {
+        renewed = await call(contract.auth.refresh, { body: { refreshToken, couldNotStore: true } });
+      }
+      if (!isStillHeld()) return;
+      tokens = renewed;
+      onExpiry(false);
+    } catch (error) {
+      if (error.status === 401 && isStillHeld()) onExpiry(true);
+      throw error;
+    }
   }
+
+  const refresh = (used) => (refreshing ??= renew(used).finally(() => (refreshing = null)));
 
   /** Runs `attempt(accessToken)`, and once more with a new token if it throws an error of status 401. */
   async function withToken(attempt) {

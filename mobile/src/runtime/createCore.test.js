@@ -126,6 +126,16 @@ test('a keychain error signs nobody out', async () => {
   expect(app.state().session.isExpired).toBe(false);
 });
 
+test('a refresh that the keychain cannot store signs nobody out at the next start', async () => {
+  const app = await openApp();
+  app.device.keychain.write = fail;
+  for (let start = 0; start < 3; start++) {
+    server.advanceClock(2 * HOUR_MS);
+    await expect(app.profile()).resolves.toHaveProperty('id');
+    await app.restart();
+  }
+});
+
 test('unsent writes wait for their own account, and erasing leaves nothing of it', async () => {
   const app = await openApp();
   const { userId } = app.rider();

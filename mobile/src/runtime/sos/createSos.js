@@ -118,8 +118,7 @@ export function createSos(rider) {
     if (!event) return;
     // The event can have reached storage after its write failed to.
     if (event.delivered === 'queued' && !rider.outbox.hasQueued(sosCreation.lane)) queueCreation(event);
-    if (!openEvent.isLive()) return;
-    locating = startLocating(rider, openEvent);
+    if (openEvent.isLive()) locating = startLocating(rider, openEvent);
     if ([event.composer, event.dialer].includes('due')) showGuide();
     handOff.advance();
   }

@@ -49,7 +49,7 @@ export function createHandOff(rider, openEvent) {
   }
 
   function advance() {
-    if (!openEvent.isLive() || !device.appState.isInFront()) return;
+    if (!openEvent.get() || !device.appState.isInFront()) return;
     const { composer, dialer } = openEvent.get();
     if (dialer === 'due' && isCallWanted) dial();
     else if (composing) return;

@@ -18,7 +18,7 @@ export function createOpenEvent(rider) {
     get,
     set,
     ageMs,
-    /** An SOS that nobody ended must not, days later, dial the police or send out where the rider lives. */
+    /** An SOS that nobody ended must not, days later, send out where the rider lives. */
     isLive: () => get() !== null && ageMs() < FORGOTTEN_AFTER_MS,
     /** Does nothing if event `id` is no longer the open one. */
     change(id, changes) {

@@ -46,7 +46,12 @@ export const auth = defineDomain('auth', {
     access: 'public',
     // An SOS may be waiting on this call, and a forged token is refused without touching the database.
     rateLimit: null,
-    body: refreshBody,
+    body: refreshBody.extend({
+      couldNotStore: z
+        .boolean()
+        .optional()
+        .describe('The new pair was not stored, so this token stays in use'),
+    }),
     response: tokens,
   }),
   signOut: endpoint('POST /auth/sign-out', {
