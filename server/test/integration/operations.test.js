@@ -63,7 +63,7 @@ test('a server that is told to stop finishes its calls, and its backup restores 
   const first = await runServeCommand(original.env);
   onTestFinished(() => first.stop('SIGKILL'));
   const rider = await signIn(first);
-  const photoKey = await uploadPhoto(rider);
+  const photoKey = (await uploadPhoto(rider)).body.key;
 
   const upload = request(`${first.url}/rides`, {
     method: 'POST',
