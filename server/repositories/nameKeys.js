@@ -9,21 +9,25 @@ export async function replaceNameKeys(db, { id, regionCode }, rows) {
   );
 }
 
+const turnsWhere = (condition) => `
+  SELECT user_id, row_number() OVER (ORDER BY key, user_id ROWS UNBOUNDED PRECEDING) AS turn FROM name_keys
+  WHERE ${condition} AND key >= prefix AND key < prefix || chr(1114111) AND shared_length < length(prefix)
+    AND user_id <> $1 AND user_id NOT IN (TABLE hidden)
+  ORDER BY key, user_id LIMIT $3`;
+
 /**
- * The first `limit` other riders with a key that starts with one of `prefixes`, in one region or all. The
+ * The first `limit` other riders with a key that starts with one of `prefixes`, the viewer's region first. The
  * prefixes take turns, so that one common name cannot crowd out the other readings of a typo.
  */
-export async function findIdsByPrefix(db, viewerId, { prefixes, regionCode, limit }) {
+export async function findIdsByPrefix(db, viewer, prefixes, limit) {
   const rows = await db.query(
-    `SELECT user_id FROM unnest($2::text[]) AS prefix, LATERAL (
-       SELECT user_id, key, row_number() OVER (ORDER BY key, user_id ROWS UNBOUNDED PRECEDING) AS turn
-       FROM name_keys
-       WHERE key >= prefix AND key < prefix || chr(1114111) AND shared_length < length(prefix)
-         ${regionCode ? 'AND region_code = $4' : ''} AND user_id <> $1 AND user_id NOT IN (${HIDDEN_IDS})
-       ORDER BY key, user_id LIMIT $3
+    `WITH hidden AS (${HIDDEN_IDS})
+     SELECT user_id FROM unnest($2::text[]) AS prefix, LATERAL (
+       (${turnsWhere('region_code = $4')})
+       UNION ALL SELECT user_id, turn + $3 FROM (${turnsWhere('true')}) AS anywhere
      ) AS found
      GROUP BY user_id ORDER BY min(turn), user_id LIMIT $3`,
-    [viewerId, prefixes, limit, ...(regionCode ? [regionCode] : [])],
+    [viewer.id, prefixes, limit, viewer.regionCode],
   );
   return rows.map((row) => row.userId);
 }

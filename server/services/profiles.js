@@ -1,5 +1,8 @@
+import { localDate } from '@cyclist-safety/shared/calc/localTime';
 import { rideTotals } from '@cyclist-safety/shared/calc/rideTotals';
 import { standingDates } from '@cyclist-safety/shared/calc/streak';
+import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
+import { HOUR_MS } from '@cyclist-safety/shared/constants/time';
 import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
 import { z } from 'zod';
 import { readCursor, toPage } from '../lib/paging.js';
@@ -15,7 +18,10 @@ const SUGGESTION_COUNT = 20;
 const listPosition = z.tuple([timestamp.endsWith('Z'), id]);
 
 // The exact moment would tell others when a rider gets home, and which approved hazard they reported.
-const toDayOnly = (earned) => ({ ...earned, earnedAt: new Date(earned.earnedAt.slice(0, 10)).toISOString() });
+const toDayOnly = (zone) => (earned) => ({
+  ...earned,
+  earnedAt: new Date(Date.parse(localDate(earned.earnedAt, zone)) - zone.offsetHours * HOUR_MS).toISOString(),
+});
 
 export async function readRiderProfile(ctx, user, riderId) {
   const rider = await requireVisibleRider(ctx, user, riderId);
@@ -30,7 +36,8 @@ export async function readRiderProfile(ctx, user, riderId) {
     ...counts,
     totals: totals ?? rideTotals([]),
     streak,
-    achievements: riderId === user.id ? achievements : achievements.map(toDayOnly),
+    achievements:
+      riderId === user.id ? achievements : achievements.map(toDayOnly(zoneOfRegion(rider.regionCode))),
   };
 }
 

@@ -16,20 +16,14 @@ export const nameKeyRows = (name) =>
 
 /** Names as typed come before near misses, and within each the rider's own region comes first. */
 async function findBestIds(ctx, user, prefix, limit) {
-  const ids = new Set();
-  async function collect(prefixes) {
-    for (const regionCode of new Set([user.regionCode, null])) {
-      if (ids.size >= limit) return;
-      for (const id of await findIdsByPrefix(ctx.db, user.id, { prefixes, regionCode, limit })) ids.add(id);
-    }
-  }
-
-  await collect([prefix]);
-  if (ids.size < limit && [...prefix].length >= MIN_LENGTH_FOR_TYPO) {
-    const branches = await findBranches(ctx.db, prefix);
-    await collect(typoPrefixes(prefix, (index) => [...branches[index].letters]));
-  }
-  return [...ids].slice(0, limit);
+  const [asTyped, branches] = await Promise.all([
+    findIdsByPrefix(ctx.db, user, [prefix], limit),
+    [...prefix].length >= MIN_LENGTH_FOR_TYPO && findBranches(ctx.db, prefix),
+  ]);
+  if (!branches || asTyped.length === limit) return asTyped;
+  const readings = typoPrefixes(prefix, (index) => [...branches[index].letters]);
+  const nearMisses = await findIdsByPrefix(ctx.db, user, readings, limit);
+  return [...new Set([...asTyped, ...nearMisses])].slice(0, limit);
 }
 
 export async function searchRiders(ctx, user, { q, cursor, limit }) {

@@ -123,7 +123,7 @@ describe('achievements', () => {
     const [rider, viewer] = await signInAll(server, ['Rider', 'Viewer']);
     const { localDate } = await rideOn(server, rider, 0);
     expect((await profileOf(rider, viewer)).achievements).toEqual([
-      { userId: rider.id, code: 'first_ride', earnedAt: `${localDate}T00:00:00.000Z` },
+      { userId: rider.id, code: 'first_ride', earnedAt: new Date(`${localDate}T00:00+07:00`).toISOString() },
     ]);
   });
 

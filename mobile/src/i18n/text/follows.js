@@ -19,7 +19,7 @@ export const id = {
     empty: {
       followers: 'Belum ada pengikut',
       following: 'Belum mengikuti siapa pun',
-      hint: 'Ikuti teman gowes untuk melihat Story mereka dan menandai mereka.',
+      hint: 'Ikuti teman gowes untuk melihat Cerita mereka dan menandai mereka.',
     },
     totalKm: 'Total jarak, km',
     rideCount: 'Jumlah gowes',
@@ -36,13 +36,13 @@ export const id = {
       action: 'Hapus pengikut',
       question: 'Hapus {{name}} dari pengikut?',
       effect:
-        'Ia tidak diberi tahu dan tidak lagi melihat Story Anda. Ia bisa mengikuti lagi, kecuali Anda memblokirnya.',
+        'Ia tidak diberi tahu dan tidak lagi melihat Cerita Anda. Ia bisa mengikuti lagi, kecuali Anda memblokirnya.',
     },
     block: {
       action: 'Blokir',
       question: 'Blokir {{name}}?',
       effect:
-        'Kalian tidak bisa lagi saling mencari, mengikuti, menandai, atau melihat Story. Ia tidak diberi tahu.',
+        'Kalian tidak bisa lagi saling mencari, mengikuti, menandai, atau melihat Cerita. Ia tidak diberi tahu.',
       done: '{{name}} diblokir. Blokir bisa dibuka di Pengaturan.',
     },
   },

@@ -1,0 +1,135 @@
+import { expect, test } from 'vitest';
+import { rideBody } from '../../server/test/support/rideBody.js';
+import { namesAt, rideOn, signInAll } from '../../server/test/support/social.js';
+import { useTestServer } from '../../server/test/support/useTestServer.js';
+import { t } from './support/phone.js';
+import { playTrack, WITH_RECEIVER } from './support/ride.js';
+import { usePhones } from './support/usePhones.js';
+
+const server = await useTestServer();
+const openPhone = await usePhones(server);
+const starting = (words) => new RegExp(`^${words}`);
+
+test('a rider finds and follows others, offline too, then removes a follower and blocks one', async () => {
+  const [DEWI, BUDI, CITRA] = [
+    'Déwi Lestari',
+    'Budi Santoso',
+    'Raden Ayu Citra Kusumawardhani Prawiranegara',
+  ];
+  const [dewi, budi, citra] = await signInAll(server, [DEWI, BUDI, CITRA]);
+  await Promise.all([budi, citra].map((fan) => fan.put(`/follows/${dewi.id}`)));
+  for (const [rider, days] of [
+    [budi, [1, 2, 3]],
+    [citra, [1]],
+    [dewi, [1]],
+  ]) {
+    for (const daysAgo of days) await rideOn(server, rider, daysAgo, { distanceM: daysAgo * 34_000 });
+  }
+
+  const phone = await openPhone({ rider: dewi, path: 'social' });
+  await phone.sees(CITRA);
+  await phone.review('social');
+  await phone.press(t('social.find'));
+  await phone.fill(t('social.searchField'), 'SANTSOO');
+  await phone.lacks(CITRA);
+  await phone.sees(BUDI);
+  await phone.review('social-search');
+  await phone.press(starting(BUDI));
+  await phone.sees(t('badge.name.long_100'));
+
+  await phone.context.setOffline(true);
+  await phone.press(`${t('social.followBack')}: ${BUDI}`);
+  await phone.page.getByRole('button', { name: `1 ${t('social.followers')}` }).waitFor();
+  expect(await namesAt(dewi, '/me/following')).toEqual([]);
+  await phone.context.setOffline(false);
+  await expect.poll(() => namesAt(dewi, '/me/following')).toEqual([BUDI]);
+  await phone.review('social-profile');
+
+  await phone.press(t('social.more'));
+  await phone.press(t('social.block.action'));
+  await phone.sees(t('social.block.effect'));
+  await phone.press(t('social.block.action'));
+  await phone.sees(t('social.noMatch'));
+  await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([]);
+
+  await phone.press(t('common.back'));
+  await phone.press(starting(t('leaderboard.title')));
+  await phone.sees(t('leaderboard.you'));
+  await phone.lacks(BUDI);
+  await phone.review('social-leaderboard');
+  await phone.press(t('leaderboard.standing', { rank: 2, name: t('leaderboard.you'), count: 1 }));
+  await phone.press(`1 ${t('social.followers')}`);
+  await phone.sees(CITRA);
+  await phone.review('social-followers');
+  await phone.press(`${t('social.removeFollower.action')}: ${CITRA}`);
+  await phone.press(t('social.removeFollower.action'));
+  await phone.sees(t('social.empty.followers'));
+  await expect.poll(() => namesAt(citra, '/me/following')).toEqual([]);
+
+  await phone.open('settings');
+  await phone.press(t('blocked.title'));
+  await phone.sees(BUDI);
+  await phone.review('social-blocked');
+  await phone.press(`${t('blocked.unblock')}: ${BUDI}`);
+  await phone.sees(t('blocked.empty'));
+  await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([DEWI]);
+});
+
+test('a co-rider tagged offline gets a copy, and unlocks wait for the end of a ride or an SOS', async () => {
+  const [eko, fajar, gita] = await signInAll(server, ['Eko', 'Fajar Nugroho', 'Gita']);
+  await Promise.all([fajar, gita].map(({ id }) => eko.put(`/follows/${id}`)));
+  await rideOn(server, eko, 1);
+
+  const phone = await openPhone({ rider: eko, ...WITH_RECEIVER });
+  await phone.sees(t('achievements.new', { count: 1 }));
+  await phone.press(t('record.open.idle'));
+  await phone.press(t('record.start'));
+  await playTrack(phone, rideBody({ distanceM: 2500 }).points);
+  await phone.press(t('common.back'));
+  await phone.sees(t('record.open.recording'));
+  await phone.lacks(t('achievements.new', { count: 1 }));
+
+  await phone.context.setOffline(true);
+  await phone.press(t('record.open.recording'));
+  await phone.press(t('record.stop'));
+  await phone.press(starting(t('coRiders.tag')));
+  await phone.press(starting('Fajar'), 'checkbox');
+  await phone.review('social-tagging');
+  await phone.press(t('common.done'));
+  await phone.context.setOffline(false);
+  await phone.press(t('summary.save'));
+  const copiesOf = async (rider) => (await rider.get('/rides')).body.items;
+  await expect.poll(() => copiesOf(fajar)).toMatchObject([{ taggedByName: 'Eko' }]);
+  expect(await copiesOf(gita)).toEqual([]);
+
+  const tagged = await openPhone({ rider: fajar, path: 'social' });
+  const announcement = t('achievements.new', { count: 2 });
+  await tagged.sees(t('social.reason.coRider'));
+  await tagged.sees(announcement);
+  await tagged.press(t('sos.button'));
+  await tagged.sees(t('sos.safe'));
+  await tagged.press(t('common.back'));
+  await tagged.press(starting(t('achievements.title')));
+  await tagged.sees(t('badge.name.together_1'));
+  await tagged.lacks(t('achievements.unlocked'));
+  await tagged.press(t('sos.stillOpen'));
+  await tagged.press(t('sos.safe'));
+  await tagged.press(t('sos.end'));
+
+  await tagged.sees(t('achievements.unlocked'));
+  await tagged.review('social-unlock');
+  await tagged.press(t('achievements.next', { count: 1 }));
+  await tagged.press(t('achievements.cheer'));
+  await expect
+    .poll(async () => (await fajar.get('/me/achievements')).body.items.some(({ isNew }) => isNew))
+    .toBe(false);
+  await tagged.open('achievements');
+  await tagged.sees(t('badge.name.first_ride'));
+  await tagged.lacks(t('achievements.unlocked'));
+  await tagged.review('social-achievements');
+  await tagged.press(t('badge.category.safety'), 'radio');
+  await tagged.lacks(t('badge.name.first_ride'));
+  await tagged.press(starting(t('badge.name.lessons_1')));
+  await tagged.press(t('badge.way.finishedLessons'));
+  await tagged.page.waitForURL(/\/learn$/);
+});
