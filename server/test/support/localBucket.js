@@ -10,6 +10,7 @@ import { freePort } from '../../../scripts/lib/localPostgres.js';
 
 const KEYS = { accessKey: 'test', secretKey: 'made/up+secret' };
 const BUCKET = 'photos';
+const PARTS = ['master', 'volume', 'filer', 's3'];
 
 /** For `test.skipIf`. CI installs SeaweedFS, so there a test that needs it fails instead of skipping. */
 export const lacksSeaweed =
@@ -30,12 +31,11 @@ export async function startLocalBucket() {
     's3.port.iceberg': 0,
     's3.localSocket': path.join(home, 's3.sock'),
     'filer.localSocket': path.join(home, 'filer.sock'),
-    'master.peers': 'none',
     'master.telemetry': false,
     'master.volumeSizeLimitMB': 8,
     'volume.max': 30,
   };
-  for (const part of ['master', 'volume', 'filer', 's3']) {
+  for (const part of PARTS) {
     for (const port of ['port', 'port.grpc']) flags[`${part}.${port}`] = await freePort();
   }
   const options = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
@@ -50,7 +50,8 @@ export async function startLocalBucket() {
   async function stop() {
     weed.kill('SIGKILL');
     await exit;
-    await rm(home, { recursive: true, force: true });
+    const sockets = PARTS.map((part) => `/tmp/seaweedfs-${part}-grpc-${flags[`${part}.port.grpc`]}.sock`);
+    for (const leftOver of [home, ...sockets]) await rm(leftOver, { recursive: true, force: true });
   }
   onTestFinished(stop);
 
