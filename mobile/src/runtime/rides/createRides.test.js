@@ -9,6 +9,14 @@ const storedKeys = ({ device }, part) =>
   [...device.storage.values.keys()].filter((key) => key.includes(part));
 const ridesOnServer = async ({ api }) => (await api.get('/rides')).body.items;
 
+async function uploadLosingReply() {
+  const phone = await signedInPhone(server);
+  phone.losesReplies = true;
+  const id = await phone.rider.rides.keep(rideBody());
+  await expect.poll(() => ridesOnServer(phone)).toHaveLength(1);
+  return { phone, id };
+}
+
 test('a 40 h ride at one fix a second is kept offline, uploads after a restart, and opens', async () => {
   const phone = await signedInPhone(server);
   phone.device.network.set(false);
@@ -41,10 +49,7 @@ test('a 40 h ride at one fix a second is kept offline, uploads after a restart, 
 });
 
 test('a ride deleted after its upload lost the reply is gone from phone and server', async () => {
-  const phone = await signedInPhone(server);
-  phone.losesReplies = true;
-  const id = await phone.rider.rides.keep(rideBody());
-  await expect.poll(() => ridesOnServer(phone)).toHaveLength(1);
+  const { phone, id } = await uploadLosingReply();
   await phone.rider.rides.remove(id);
   phone.losesReplies = false;
   await phone.rider.outbox.retry();
@@ -54,10 +59,7 @@ test('a ride deleted after its upload lost the reply is gone from phone and serv
 });
 
 test('a retry of a ride that was deleted elsewhere ends quietly', async () => {
-  const phone = await signedInPhone(server);
-  phone.losesReplies = true;
-  const id = await phone.rider.rides.keep(rideBody());
-  await expect.poll(() => ridesOnServer(phone)).toHaveLength(1);
+  const { phone, id } = await uploadLosingReply();
   await phone.api.delete(`/rides/${id}`);
   phone.losesReplies = false;
   await phone.restart();
