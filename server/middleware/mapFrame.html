@@ -19,6 +19,7 @@
     <script>
       // The other end of these messages is `map/frameLink.js` in the shared package. Positions are [lat, lng].
       const NIGHT_FILTER = 'invert(1) hue-rotate(180deg) saturate(0.4) brightness(0.9)';
+      const RETRY_MS = 30000;
       const tell = (type, detail) => parent.postMessage({ type, ...detail }, '*');
       const drawn = new Map();
       let map;
@@ -64,6 +65,7 @@
           const script = document.createElement('script');
           script.src = `https://api-maps.yandex.ru/2.1/?${new URLSearchParams({ apikey: apiKey, lang: 'en_RU' })}`;
           script.onload = () => ymaps.ready(() => createMap(settings));
+          script.onerror = () => setTimeout(ORDERS.start, RETRY_MS, { apiKey, ...settings });
           document.head.append(script);
         },
         look({ center, zoom }) {

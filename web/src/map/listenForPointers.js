@@ -38,5 +38,8 @@ export function listenForPointers(element, { pan, zoom, hold }) {
   });
 
   for (const [name, listener] of listeners) element.addEventListener(name, listener);
-  return () => listeners.forEach(([name, listener]) => element.removeEventListener(name, listener));
+  return () => {
+    for (const [name, listener] of listeners) element.removeEventListener(name, listener);
+    hold(false);
+  };
 }

@@ -11,6 +11,8 @@ export function useMapGesture(props) {
   useEffect(() => {
     latest.current = props;
   });
+  // Yandex may take over in the middle of a drag, whose end then never comes.
+  useEffect(() => () => latest.current.view.hold(false), []);
   const canMove = Boolean(props.interactive);
   const canLongPress = Boolean(props.onLongPress);
 

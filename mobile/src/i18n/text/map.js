@@ -6,6 +6,7 @@ export const id = {
     you: 'Posisi Anda',
     search: 'Cari tempat',
     clearSearch: 'Hapus pencarian',
+    credit: 'Data tempat: idn-area-data (ODbL) dan geografis',
     noPlaceTitle: 'Tempat tidak ditemukan',
     noPlaceHint: 'Coba nama kota, kecamatan, kelurahan, atau desa. Jalan dan gedung tidak terdaftar.',
     kind: {
@@ -37,6 +38,7 @@ export const en = {
     you: 'Your position',
     search: 'Search places',
     clearSearch: 'Clear the search',
+    credit: 'Place data: idn-area-data (ODbL) and geografis',
     noPlaceTitle: 'No place found',
     noPlaceHint: 'Try a city, district or village. Streets and buildings are not listed.',
     kind: {

@@ -9,7 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, Field, IconButton, ListRow, QueryState, Row } from '../../components/index.js';
+import { EmptyState, Field, IconButton, ListRow, QueryState, Row, Text } from '../../components/index.js';
 import { useScrollProps } from '../../components/screen/useScrollProps.js';
 import { useApiQuery } from '../../data/hooks/useApi.js';
 import { useUser } from '../../data/hooks/useUser.js';
@@ -44,6 +44,9 @@ function Results({ typed, onPick }) {
           )
         }
       </QueryState>
+      <Text variant="caption" color="muted" center>
+        {t('map.credit')}
+      </Text>
     </ScrollView>
   );
 }
