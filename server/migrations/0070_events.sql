@@ -15,6 +15,7 @@ CREATE TABLE events (
   -- The admin's decision. "Cancelled" and "done" follow from `cancelled_at` and the clock.
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected')),
   reject_reason text,
+  poster_key uuid,
   cancelled_at timestamptz,
   created_at timestamptz NOT NULL
 );

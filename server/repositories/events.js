@@ -10,7 +10,8 @@ const isUpcoming = (region, now) =>
 
 export const findEvent = (db, readerId, id) =>
   db.one(
-    `SELECT ${SUMMARY}, e.pace_kmh, e.route_polyline, e.checkpoints, e.road_facts FROM events e WHERE e.id = $2`,
+    `SELECT ${SUMMARY}, e.pace_kmh, e.route_polyline, e.checkpoints, e.road_facts, e.poster_key
+     FROM events e WHERE e.id = $2`,
     [readerId, id],
   );
 
@@ -73,6 +74,13 @@ export const decideEvent = (db, id, { status, reason }) =>
 
 export const markEventCancelled = (db, id, now) =>
   db.query('UPDATE events SET cancelled_at = $2 WHERE id = $1 AND cancelled_at IS NULL', [id, now]);
+
+/** Resolves to null if the event has that poster already. */
+export const replacePosterKey = (db, id, key) =>
+  db.one('UPDATE events SET poster_key = $2 WHERE id = $1 AND poster_key IS DISTINCT FROM $2 RETURNING id', [
+    id,
+    key,
+  ]);
 
 export const insertMember = (db, { eventId, userId, now, knownWarnings }) =>
   db.query(

@@ -8,6 +8,7 @@ import {
   readUpcomingEvents,
 } from '../services/eventReads.js';
 import { cancelEvent, joinEvent, leaveEvent, requestEvent, reviewEvent } from '../services/events.js';
+import { setPoster } from '../services/posters.js';
 import { handle } from './handle.js';
 
 const { events } = contract;
@@ -22,6 +23,7 @@ export const eventsHandlers = [
   handle(events.join, (ctx, { user, params }) => joinEvent(ctx, user, params.id)),
   handle(events.leave, (ctx, { user, params }) => leaveEvent(ctx, user, params.id)),
   handle(events.cancel, (ctx, { user, params }) => cancelEvent(ctx, user, params.id)),
+  handle(events.setPoster, (ctx, { user, params, body }) => setPoster(ctx, user, params.id, body)),
   handle(events.queue, (ctx, { user, query }) => readEventQueue(ctx, user, query)),
   handle(events.review, (ctx, { user, params, body }) => reviewEvent(ctx, user, params.id, body)),
 ];

@@ -17,7 +17,7 @@ import { awardAchievements } from './achievements.js';
 import { briefPlan, surveyPlan } from './briefings.js';
 import { findVisibleEvent, mayManage, readEvent } from './eventReads.js';
 
-const notOpen = (status) => new ApiError(409, 'event_closed', `This event is ${status}`);
+export const notOpen = (status) => new ApiError(409, 'event_closed', `This event is ${status}`);
 
 async function addMember(ctx, user, event) {
   const { warnings } = await briefPlan(ctx, event);

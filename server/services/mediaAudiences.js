@@ -1,4 +1,5 @@
 import { maySeeHazard } from './hazards.js';
+import { maySeePoster } from './posters.js';
 
 import { isAwaitingReview } from '../repositories/reports.js';
 import { findVisibleStory } from '../repositories/stories.js';
@@ -14,4 +15,5 @@ export const MEDIA_AUDIENCES = {
     return user.role === 'admin' && isAwaitingReview(db, id);
   },
   hazard: maySeeHazard,
+  poster: maySeePoster,
 };

@@ -1,6 +1,7 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { Briefing } from '../components/briefing/Briefing.js';
-import { QueryState, Screen } from '../components/index.js';
+import { Button, QueryState, Screen } from '../components/index.js';
 import { hasData } from '../components/QueryState.js';
 import { useEvent } from '../data/hooks/useEvent.js';
 import { EventFacts } from './EventDetail/EventFacts.js';
@@ -8,7 +9,7 @@ import { MainAction } from './EventDetail/MainAction.js';
 import { Withdrawal } from './EventDetail/Withdrawal.js';
 import { useUser } from '../data/hooks/useUser.js';
 
-export function EventDetailScreen({ route }) {
+export function EventDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useEvent(route.params.id);
   const isAdmin = useUser().role === 'admin';
@@ -25,6 +26,15 @@ export function EventDetailScreen({ route }) {
         {(event) => (
           <>
             <EventFacts event={event} />
+            {status === 'approved' && (
+              <Button
+                small
+                variant="secondary"
+                icon={QrCode}
+                label={t('poster.open')}
+                onPress={() => navigation.navigate('EventPoster', { id: event.id })}
+              />
+            )}
             <Briefing event={event} />
             <Withdrawal event={event} />
           </>

@@ -184,6 +184,13 @@ ul {
   color: var(--card);
 }
 
+.poster {
+  width: 100%;
+  aspect-ratio: 9 / 16;
+  object-fit: contain;
+  border-radius: 16px;
+}
+
 .actions {
   display: flex;
   flex-wrap: wrap;

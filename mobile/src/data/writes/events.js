@@ -1,5 +1,6 @@
 import { contract } from '@cyclist-safety/shared/contract';
 import { eventRead } from '../eventReads.js';
+import { definePhotoWrite } from '../outbox/definePhotoWrite.js';
 import { defineWrite } from '../outbox/defineWrite.js';
 
 const options = {
@@ -17,3 +18,4 @@ export const eventJoin = defineWrite(contract.events.join, {
 });
 export const eventLeave = defineWrite(contract.events.leave, options);
 export const eventCancellation = defineWrite(contract.events.cancel, options);
+export const posterUpload = definePhotoWrite(contract.events.setPoster, 'posterKey', { lane: 'posters' });

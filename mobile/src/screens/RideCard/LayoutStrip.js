@@ -7,7 +7,7 @@ import { PictureView } from '../../components/pictures/PictureView.js';
 import { LAYOUTS } from '../../components/rideCard/layouts/index.js';
 import { colors, layout as sizes, radii, tones } from '../../theme/index.js';
 
-const TILE_WIDTH = 66;
+const TILE_WIDTH = 74;
 const THUMBNAIL_HEIGHT = 72;
 
 /** A thumbnail of each layout, with the chosen one kept in view. */

@@ -4,6 +4,7 @@ import { decodePolyline } from '../calc/polyline.js';
 import { measureRoute } from '../calc/routeMeasure.js';
 import { DEFAULT_PACE_KMH, FARTHEST_CHECKPOINT_M, MAX_CHECKPOINTS } from '../constants/events.js';
 import { id, latitude, line, longitude, timestamp, typedNumber } from './common.js';
+import { mediaKey } from './media.js';
 import { turn } from './planner.js';
 import { problem } from './problems.js';
 import { routeLine } from './routeLine.js';
@@ -77,7 +78,10 @@ export const event = eventSummary.extend({
   turns: z.array(turn),
   clearedHazardCount: z.int(),
   url: z.string(),
+  posterKey: mediaKey.nullable(),
 });
+
+export const eventPoster = z.object({ posterKey: mediaKey });
 
 /** What anyone with the link may see. It names no rider. */
 export const invitation = event
@@ -91,5 +95,6 @@ export const invitation = event
     status: true,
     routePolyline: true,
     plan: true,
+    posterKey: true,
   })
   .extend({ hazardCount: z.int(), needsLights: z.boolean() });

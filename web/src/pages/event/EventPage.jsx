@@ -72,6 +72,9 @@ function Invitation({ event }) {
           </ol>
         </section>
       )}
+      {status === 'approved' && event.posterKey && (
+        <img className="poster" src={`/media/${event.posterKey}`} alt={text.poster} loading="lazy" />
+      )}
       <p className="muted small">{ROAD_DATA_CREDIT}</p>
     </Page>
   );

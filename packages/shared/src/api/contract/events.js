@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { idParams, page, pageQuery, regionCode } from '../../schemas/common.js';
-import { briefing, event, eventPlan, eventRequest, eventSummary, invitation } from '../../schemas/events.js';
+import {
+  briefing,
+  event,
+  eventPlan,
+  eventPoster,
+  eventRequest,
+  eventSummary,
+  invitation,
+} from '../../schemas/events.js';
 import { reviewInput } from '../../schemas/review.js';
 import { ROUTE_BODY_LIMIT_BYTES } from '../../schemas/routeLine.js';
 import { defineDomain, endpoint } from '../define.js';
@@ -42,6 +50,12 @@ export const events = defineDomain('events', {
   cancel: endpoint('POST /events/:id/cancel', {
     summary: 'Cancel an event, as its organiser or an admin',
     ...oneEvent,
+  }),
+  setPoster: endpoint('PUT /events/:id/poster', {
+    summary: "Put an uploaded poster on an approved event's public page, as its organiser",
+    params: idParams,
+    body: eventPoster,
+    response: eventPoster,
   }),
   queue: endpoint('GET /admin/events', {
     summary: 'Pending requests, soonest first',
