@@ -30,19 +30,20 @@ const IOS_STYLES = {
 };
 
 const listeners = new Set();
-const unheard = new Set();
+const earlyPresses = [];
 const categories = new Map();
 const serviceTasks = [];
+const loadedAt = Date.now();
+const isStartingUp = () => Math.abs(Date.now() - loadedAt) < START_UP_MS;
 
 async function deliver({ type, detail }) {
   if (type !== EventType.ACTION_PRESS && type !== EventType.PRESS) return;
   const press = [detail.pressAction?.id ?? 'default', detail.notification?.id];
-  if (listeners.size > 0)
-    return void (await Promise.allSettled([...listeners].map(async (hear) => hear(...press))));
-  // The press has started the app, whose managers are about to listen.
-  unheard.add(press);
+  const heard = Promise.allSettled([...listeners].map(async (hear) => hear(...press)));
+  if (!isStartingUp()) return void (await heard);
+  // The press may have started the app, and some of its managers are yet to listen.
+  earlyPresses.push(press);
   await new Promise((resolve) => setTimeout(resolve, START_UP_MS));
-  unheard.delete(press);
 }
 
 notifee.onForegroundEvent(deliver);
@@ -119,7 +120,7 @@ export const notifications = {
   /** Calls `listener(actionId, noticeId)`. A tap on the notification itself is the action `default`. */
   onAction(listener) {
     listeners.add(listener);
-    unheard.forEach((press) => setTimeout(() => listener(...press)));
+    if (isStartingUp()) earlyPresses.forEach((press) => setTimeout(() => listener(...press)));
     return () => listeners.delete(listener);
   },
 

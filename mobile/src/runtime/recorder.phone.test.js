@@ -7,6 +7,7 @@ import { notifications } from '../device/notifications.js';
 
 const { NotifeeApiModule: notifee, RNFusedLocation: receiver, WakeLock } = NativeModules;
 const IS_ANDROID = Platform.OS === 'android';
+const LOADED_AT = Date.now();
 const headlessTasks = new Map(AppRegistry.registerHeadlessTask.mock.calls);
 
 const shown = (id) =>
@@ -20,7 +21,7 @@ const cancelled = () =>
 let core;
 let recorder;
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: LOADED_AT + 60_000 });
   AppState.currentState = 'active';
   core = await startSignedIn();
   ({ recorder } = core.session.rider);
@@ -139,6 +140,16 @@ test("SOS on the ride's notification works without unlocking", async () => {
   await ride(generateRide([[3, 0]]));
   await pressInBackground(shown('ongoing')[0], actionsOf(shown('ongoing')[0])[0][1]);
   expect(core.store.getState().sos.open).toMatchObject({ trigger: 'button', lat: -6.1754, lng: 106.8272 });
+});
+
+test('a press that starts the app reaches managers that listen only later', async () => {
+  jest.setSystemTime(LOADED_AT);
+  const pressed = pressInBackground({ id: 'stillness' }, 'stillnessFine');
+  const late = jest.fn();
+  const stopListening = notifications.onAction(late);
+  await Promise.all([pressed, jest.advanceTimersByTimeAsync(10_000)]);
+  stopListening();
+  expect(late.mock.calls).toEqual([['stillnessFine', 'stillness']]);
 });
 
 test.each([

@@ -71,8 +71,8 @@ function Summary({ ride, navigation }) {
         {...form.field('title')}
       />
       {ride.distanceM === 0 && <Notice kind="warning" message={t('summary.empty')} />}
-      <RideOverview ride={ride} />
       <Gaps gaps={recorder.gaps()} wasInterrupted={ride.wasInterrupted} />
+      <RideOverview ride={ride} />
       <CoRiderField
         value={form.values.collaboratorIds}
         onChange={(ids) => form.set('collaboratorIds', ids)}

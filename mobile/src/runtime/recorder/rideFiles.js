@@ -9,14 +9,19 @@ const folderOf = (id) => `${PREFIX}${id}/`;
 const headerKey = (id) => `${folderOf(id)}ride`;
 const chunkKey = (id, index) => `${folderOf(id)}fixes/${String(index).padStart(6, '0')}`;
 
-/** The `{header, fixes}` of a ride that was neither saved nor discarded, or null. It clears up after those that were. */
+async function readOrClear(storage, id, keys) {
+  const chunkKeys = keys.filter((key) => key.startsWith(`${folderOf(id)}fixes/`));
+  const header = await storage.read(headerKey(id));
+  if (header) return { header, fixes: unpackTrack(await storage.readMany(chunkKeys)) };
+  await storage.remove([...chunkKeys, headerKey(id)]);
+}
+
+/** The `{header, fixes}` of a ride that was neither saved nor discarded, or null. It clears up after the others. */
 export async function readUnsavedRide(storage) {
   const keys = await storage.keys(PREFIX);
   for (const id of new Set(keys.map((key) => key.split('/')[1]))) {
-    const chunkKeys = keys.filter((key) => key.startsWith(`${folderOf(id)}fixes/`));
-    const header = await storage.read(headerKey(id));
-    if (header) return { header, fixes: unpackTrack(await storage.readMany(chunkKeys)) };
-    await storage.remove([...chunkKeys, headerKey(id)]).catch(reportFault);
+    const ride = await readOrClear(storage, id, keys).catch(reportFault);
+    if (ride) return ride;
   }
   return null;
 }

@@ -3,10 +3,22 @@ import { simplifyLine } from '@cyclist-safety/shared/calc/simplify';
 
 const POINTS_PER_PIECE = 60;
 const TOLERANCE_M = 1;
-const NEARBY_M = 2500;
-const MOST_NEARBY_PIECES = 16;
+const NEARBY_M = 2000;
+const MOST_NEARBY_PIECES = 10;
 
-/** A growing track as pieces `{id, points, isGap}` that never change, so that a map draws each only once. */
+/** Pieces that follow on from each other as one, since each line costs a map more than its points do. */
+function joined(pieces) {
+  const lines = [];
+  for (const piece of pieces) {
+    const line = lines.at(-1);
+    const followsOn = line?.isGap === piece.isGap && line.points.at(-1) === piece.points[0];
+    if (followsOn) line.points.push(...piece.points.slice(1));
+    else lines.push({ ...piece, points: [...piece.points] });
+  }
+  return lines;
+}
+
+/** A growing track as lines `{id, points, isGap}`, of which only a short tail changes with each fix. */
 export function createTrail({ points, gaps }) {
   const pieces = [];
   let nearby = [];
@@ -36,9 +48,11 @@ export function createTrail({ points, gaps }) {
     }
     if (pieces.length === countBefore) return;
     const isNear = (point) => haversineM(point, open.at(-1)) < NEARBY_M;
-    nearby = pieces
-      .filter((piece) => isNear(piece.points[0]) || isNear(piece.points.at(-1)))
-      .slice(-MOST_NEARBY_PIECES);
+    nearby = joined(
+      pieces
+        .filter((piece) => isNear(piece.points[0]) || isNear(piece.points.at(-1)))
+        .slice(-MOST_NEARBY_PIECES),
+    );
   }
 
   function withTail(sealed, ahead) {
@@ -55,7 +69,7 @@ export function createTrail({ points, gaps }) {
     },
     whole() {
       catchUp();
-      return withTail(pieces, []);
+      return withTail(joined(pieces), []);
     },
   };
 }

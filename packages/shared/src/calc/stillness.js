@@ -12,7 +12,7 @@ const RIDING_SPEED_MS = 1;
 const RIDING_FIXES = 8;
 const RUN_UP_SEC = 10;
 const AWAY = { share: 0.12, fixes: 4 };
-const CIRCLING = { share: 0.85, fixes: 10, ofLimit: 0.6 };
+const CIRCLING = { share: 0.85, fixes: 10, ofLimit: 0.6, mostM: 16 };
 
 const doubtM = (a, b) => (a.accuracyM ?? 0) + (b.accuracyM ?? 0);
 const limitM = (a, b) => Math.max(MOVED_M, doubtM(a, b));
@@ -77,7 +77,8 @@ export function createMovementLog(startPlace) {
       haversineM(middle, fix) >= MOVED_M &&
       haversineM(middle, recent[i]) >= MOVED_M / 2;
     const isOffCentre = (fix) =>
-      isPrecise(fix) && haversineM(middle, fix) >= CIRCLING.ofLimit * limitM(middle, fix);
+      isPrecise(fix) &&
+      haversineM(middle, fix) >= Math.min(CIRCLING.mostM, CIRCLING.ofLimit * limitM(middle, fix));
     return (
       isAway(middle, recent[0]) ||
       isEnough(

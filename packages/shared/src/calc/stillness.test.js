@@ -42,7 +42,12 @@ test.each([
   ['laps that take exactly five minutes', laps(300 / Math.PI), 2],
   ['slow switchbacks', switchbacks(60, 10), 1.5],
 ])('%s is movement', (_, shape, speedMs) => {
-  for (const noise of [{}, { everySec: 10 }, { driftM: 4, scatterM: 2, accuracyM: 10, hasSpeed: false }]) {
+  for (const noise of [
+    {},
+    { everySec: 10 },
+    { scatterM: 3, accuracyM: 30, hasSpeed: false },
+    { driftM: 4, scatterM: 2, accuracyM: 10, hasSpeed: false },
+  ]) {
     expect(firstStill(generateRide([[800, speedMs]], { shape, ...noise }))).toBe(Infinity);
   }
 });
