@@ -1,1 +1,3 @@
-export const deletionJobs = [];
+import { PURGE_JOB, purgeAccount } from '../services/deletion.js';
+
+export const deletionJobs = [{ kind: PURGE_JOB, run: purgeAccount }];

@@ -4,9 +4,12 @@ import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Library from 'lucide-react-native/icons/library';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -97,6 +100,11 @@ export function SettingsScreen({ navigation }) {
           value={i18n.language}
           onChange={core.chooseLanguage}
         />
+      </Card>
+      <Card title={t('privacy.group')}>
+        <ListRow icon={Lock} title={t('privacy.title')} onPress={open('Privacy')} />
+        <ListRow icon={Library} title={t('credits.title')} onPress={open('Credits')} />
+        <ListRow icon={Trash} kind="danger" title={t('deletion.title')} onPress={open('DeleteAccount')} />
       </Card>
       <Button variant="secondary" label={t('settings.signOut')} busy={false} onPress={signOut} />
     </Screen>

@@ -63,7 +63,7 @@ export const id = {
       submit: 'Kirim untuk ditinjau',
     },
   },
-  dashboard: { hazards: 'Bahaya dilaporkan', events: 'Acara terjadwal', streak: 'Hari beruntun' },
+  dashboard: { hazards: 'Laporan bahaya', events: 'Acara ke depan', streak: 'Hari beruntun' },
   write: {
     events: {
       request: 'Pengajuan acara',

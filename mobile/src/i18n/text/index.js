@@ -4,7 +4,7 @@ import * as admin from './admin.js';
 import * as briefing from './briefing.js';
 import * as cards from './cards.js';
 import * as common from './common.js';
-import * as deletion from './deletion.js';
+import * as privacy from './privacy.js';
 import * as events from './events.js';
 import * as follows from './follows.js';
 import * as guidance from './guidance.js';
@@ -32,7 +32,7 @@ export const TEXTS = [
   briefing,
   cards,
   common,
-  deletion,
+  privacy,
   events,
   follows,
   guidance,

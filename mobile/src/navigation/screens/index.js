@@ -2,7 +2,7 @@ import { accountScreens } from './account.js';
 import { achievementsScreens } from './achievements.js';
 import { adminScreens } from './admin.js';
 import { cardsScreens } from './cards.js';
-import { deletionScreens } from './deletion.js';
+import { privacyScreens } from './privacy.js';
 import { eventsScreens } from './events.js';
 import { followsScreens } from './follows.js';
 import { hazardsScreens } from './hazards.js';
@@ -21,7 +21,7 @@ export const SCREENS = {
   ...achievementsScreens,
   ...adminScreens,
   ...cardsScreens,
-  ...deletionScreens,
+  ...privacyScreens,
   ...eventsScreens,
   ...followsScreens,
   ...hazardsScreens,
