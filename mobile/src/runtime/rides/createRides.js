@@ -73,6 +73,7 @@ export function createRides(rider) {
       const { packedPoints, gaps, start, ...figures } = describeTrack(track ?? summariseTrack(points));
       const ride = { ...fields, ...figures, userId: rider.userId, status: 'saved', synced: false };
       Object.assign(ride, dateRide(ride, store.getState().session.user.regionCode, device.clock.now()));
+      ride.coRiders = rider.taggable.find(collaboratorIds ?? []);
       await rider.outbox.add(
         rideUpload,
         { body: { ...fields, collaboratorIds }, chunkCount: chunks.length, ride },
