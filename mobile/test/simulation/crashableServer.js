@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, request } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 import { HOUR_MS } from '@cyclist-safety/shared/constants/time';
 import { createApp } from '../../../server/app.js';
 import { loadConfig } from '../../../server/config/index.js';
@@ -10,7 +11,6 @@ import { createClock } from '../../../server/lib/clock.js';
 import { upsertContact } from '../../../server/repositories/contacts.js';
 import { findOrCreateUser } from '../../../server/repositories/users.js';
 import { openSession } from '../../../server/services/sessions.js';
-import { createClient } from '../../../server/test/support/client.js';
 import { createStorage } from '../../../server/test/support/database.js';
 
 const TEXT_JOBS = sosJobs
@@ -75,9 +75,9 @@ export async function openCrashableServer() {
   }
 
   await boot();
-  const listener = createServer((req, res) => app(req, res)).listen(0, '127.0.0.1');
+  const listener = createServer({ keepAliveTimeout: 0 }, (req, res) => app(req, res)).listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  const client = createClient(`http://127.0.0.1:${listener.address().port}`);
+  const origin = `http://127.0.0.1:${listener.address().port}`;
 
   const server = {
     db: lasting.db,
@@ -101,8 +101,14 @@ export async function openCrashableServer() {
 
     /** Resolves to the reply in the form that axios gives it, or to null if the server died first. */
     async answer({ method, url, data, headers }) {
-      const { status, body } = await client.call(method, url, data, headers);
-      return (await hasCrashed()) ? null : { status, data: body, headers: {} };
+      const [reply] = await once(
+        request(origin + url, { method, headers }).end(JSON.stringify(data)),
+        'response',
+      );
+      const body = await readText(reply);
+      return (await hasCrashed())
+        ? null
+        : { status: reply.statusCode, data: body && JSON.parse(body), headers: {} };
     },
 
     async runJobs() {

@@ -8,6 +8,7 @@ import { createLedger } from './ledger.js';
 import { createScriptedRider } from './scriptedRider.js';
 
 const TROUBLED_SEC = 45;
+const WRAP_UP_SEC = 32;
 const RECOVERY_SEC = 120;
 const PORTAL = { status: 200, data: '<html>Kuota habis</html>', headers: {} };
 const SHIFTS_MS = [20 * SECOND_MS, 10 * MINUTE_MS, 7 * HOUR_MS, 400 * DAY_MS];
@@ -111,8 +112,9 @@ async function runSchedule(server, seed, tamper) {
   phone.stepsToLive = Infinity;
   server.isGatewayDown = false;
   server.crashAfter(Infinity);
-  for (let second = 0; second < RECOVERY_SEC; second++) {
-    await passSecond((app) => ({ 30: rider.unlock, 50: rider.save, 60: rider.save })[second]?.(app));
+  const isSettled = () => phone.app().store.getState().outbox.length === 0;
+  for (let second = 0; second < RECOVERY_SEC && (second < WRAP_UP_SEC || !isSettled()); second++) {
+    await passSecond((app) => ({ 20: rider.unlock, 24: rider.save, 27: rider.save })[second]?.(app));
   }
   await server.runJobs();
   const { outbox, sos } = phone.app().store.getState();

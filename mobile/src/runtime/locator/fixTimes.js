@@ -8,6 +8,8 @@ const LEAP_MS = 30_000;
  */
 export function createFixTimes(clock) {
   let skewMs = 0;
+  // Taken from a single fix, which may have been a cached one: the next would then lie in the future.
+  let isGuess = false;
   let previous = null;
 
   return (fix) => {
@@ -15,8 +17,10 @@ export function createFixTimes(clock) {
     const lagMs = now - fix.t;
     const changeMs = previous ? Math.abs(lagMs - previous.lagMs) : Infinity;
     const isSteady = changeMs < Math.min(TOLERANCE_MS, (fix.t - previous?.t) / 2);
-    const wasSetBack = lagMs < skewMs && (changeMs > LEAP_MS || now < previous.now);
-    if ((isSteady || wasSetBack) && Math.abs(lagMs - skewMs) > TOLERANCE_MS) skewMs = lagMs;
+    const wasSetBack = lagMs < skewMs && (isGuess || changeMs > LEAP_MS || now < previous.now);
+    const isOff = (isSteady || wasSetBack) && Math.abs(lagMs - skewMs) > TOLERANCE_MS;
+    if (isOff) skewMs = lagMs;
+    isGuess = !isSteady && (isGuess || isOff);
     previous = { t: fix.t, now, lagMs };
     return skewMs === 0 ? fix : { ...fix, t: fix.t + skewMs };
   };
