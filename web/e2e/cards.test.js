@@ -1,12 +1,16 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { encodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { LAYOUTS } from '../../mobile/src/components/rideCard/layouts/index.js';
+import { approvedEvent, nextSundayAt } from '../../server/test/support/events.js';
 import { importBytes, sketchExtract, streetGrid, townPoint } from '../../server/test/support/extracts.js';
 import { drawPhoto } from '../../server/test/support/photos.js';
 import { rideBody } from '../../server/test/support/rideBody.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
 import { t } from './support/phone.js';
+import { screenshotPath } from './support/review.js';
 import { usePhones } from './support/usePhones.js';
 
 const server = await useTestServer();
@@ -136,4 +140,52 @@ test('a rider swipes, adds a photo and posts a Story, and the next card keeps al
   await isChosen(phone, 'layout.photo');
   await isChosen(phone, 'palette.sunset');
   await phone.sees(t('cards.endsHidden'));
+});
+
+test('the code on an exported poster opens the event’s page, which shows the organiser’s poster', async () => {
+  const organiser = await server.signIn();
+  const corners = [
+    [0, 0],
+    [0, 2400],
+    [1400, 2400],
+    [1400, 1600],
+    [3800, 1600],
+    [3800, 400],
+    [600, 400],
+  ].map((corner) => townPoint(...corner));
+  const event = await approvedEvent(organiser, await server.signInAdmin(), {
+    startsAt: nextSundayAt('05:00'),
+    routePolyline: encodePolyline(corners),
+    checkpoints: [{ name: 'Warung', ...corners[3] }],
+  });
+  const phone = await openPhone({
+    rider: organiser,
+    path: `events/${event.id}`,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await phone.press(t('poster.open'));
+  await phone.sees(t('poster.published'));
+  await phone.review('poster');
+
+  const png = await exportPng(phone, t('common.share'));
+  if (process.env.SCREENSHOTS) writeFileSync(screenshotPath('poster-export'), png);
+  const readCode = async (picture) => {
+    const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+    return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+  };
+  const link = await readCode(png);
+  expect(link).toBe(event.url);
+  expect(new URL(link).pathname).toBe(`/e/${event.id}`);
+  const asChatAppsSendIt = await sharp(png).resize(540).jpeg({ quality: 50 }).toBuffer();
+  expect(await readCode(asChatAppsSendIt)).toBe(link);
+
+  await phone.press(t('poster.copyLink'));
+  await phone.sees(t('poster.linkCopied'));
+  expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe(link);
+
+  await expect.poll(async () => (await organiser.get(`/events/${event.id}`)).body.posterKey).not.toBeNull();
+  await phone.open(link);
+  const shown = phone.page.locator('img.poster');
+  await shown.scrollIntoViewIfNeeded();
+  await expect.poll(() => shown.evaluate((image) => image.naturalWidth)).toBe(1080);
 });

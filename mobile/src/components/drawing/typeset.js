@@ -1,7 +1,7 @@
 import { box } from './boxes.js';
 
 // How far Inter's ink reaches from the baseline, at size 1. Figures need no room for accents.
-const RISE = { words: 0.96, figure: 0.78 };
+const RISE = { words: 1.02, figure: 0.78 };
 const DROP = 0.22;
 const SHARES = { start: 0, centre: 0.5, end: 1 };
 const SHRINK = 0.96;

@@ -16,7 +16,7 @@ export function masthead(card, page, area, color) {
 
 /** Figures of one size under their labels, one in each of `cells`. */
 export function labelledFigures(page, figures, cells, { labelColor, labelSize = 24, ...style }) {
-  const parts = cells.map((cell) => rows(cell, [labelSize * 1.2, REST], labelSize * 0.55));
+  const parts = cells.map((cell) => rows(cell, [labelSize * 1.25, REST], labelSize * 0.5));
   const labelStyle = { ...LABEL, size: labelSize, color: labelColor, align: style.align, smallest: 14 };
   const setEvenly = (set) => {
     const size = Math.min(...figures.map((figure, index) => set(figure, parts[index]).size));

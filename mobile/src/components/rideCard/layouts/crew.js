@@ -1,4 +1,4 @@
-import { box, boxAround, columns, inset, REST, rows } from '../../drawing/boxes.js';
+import { box, boxAround, columns, REST, rows } from '../../drawing/boxes.js';
 import { cyclist, HEADLINE, LABEL } from '../../drawing/motifs.js';
 import {
   arc,
@@ -42,9 +42,10 @@ function chainring(page, dial, { value, caption }) {
     ),
     fill(circle(dial.cx, dial.cy, radius * 0.66), main),
     page.figure({ value }, number, { size: radius, color: white, align: 'centre', valign: 'end' }),
-    page.words(caption, inset(words, radius * 0.06, 0), {
+    page.words(caption, words, {
       ...LABEL,
-      size: radius * 0.09,
+      size: Math.max(20, radius * 0.09),
+      tracking: 0.06,
       lines: 2,
       color: pop,
       align: 'centre',

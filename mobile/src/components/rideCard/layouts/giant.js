@@ -30,7 +30,7 @@ function upright(card, page) {
     marks: [
       stroke(segment(edgeX, 0, edgeX, page.area.h), white, 14, LANE_LINE),
       group({ turn: [-90, lane.cx, lane.cy] }, [
-        marking(card, page, boxAround(lane.cx, lane.cy - 20, lane.h, lane.w - 20)),
+        marking(card, page, boxAround(lane.cx, lane.cy - 32, lane.h, lane.w - 50)),
       ]),
       brand(page, card.brand, top, { color: white }),
       card.date && page.words(card.date, date, { ...LABEL, color: pop, valign: 'end' }),
@@ -54,7 +54,7 @@ function level(card, page) {
     marks: [
       stroke(segment(0, edge.cy, page.area.w, edge.cy), white, 14, LANE_LINE),
       masthead(card, page, top, white),
-      marking(card, page, boxAround(lane.cx, lane.cy + 50, lane.w, lane.h)),
+      marking(card, page, boxAround(lane.cx, lane.cy + 50, lane.w, lane.h - 30)),
       page.words(card.title, title, { ...HEADLINE, size: 68, lines: 3, color: white, valign: 'centre' }),
       figureRow(page, card.figures, foot, { size: 72, color: white, labelColor: pop }),
     ],

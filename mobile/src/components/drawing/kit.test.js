@@ -1,0 +1,144 @@
+import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { openKit } from '../../../../scripts/lib/drawingKit.js';
+import { loopFixes, townStreets } from '../../../test/cardRides.js';
+import { pixelsOf, textFaults, textsOf, wordsOf } from '../../../test/pictureChecks.js';
+import { CARD_PALETTES } from '../../theme/cardPalettes.js';
+import { describeEvent } from '../poster/describeEvent.js';
+import { poster } from '../poster/poster.js';
+import { box } from './boxes.js';
+import { CENTRED, cropOf, dragged, zoomed } from './photoCrop.js';
+import { prepareRoute, viewOf } from './route.js';
+import { repeat } from './shapes.js';
+import { prepareStreets } from './streetMap.js';
+
+const kit = await openKit();
+const LOOK = { size: 'story', palette: CARD_PALETTES.cobalt };
+const FACES = ['light', 'medium', 'bold', 'black', 'italic'];
+const pictureOf = (write) => kit.compose((_, page) => [write(page)], null, LOOK);
+const between = (min, max) => fc.integer({ min, max });
+const holdsFor = (...parts) => fc.assert(fc.property(...parts), { seed: 4, numRuns: 150 });
+
+test('any text stays inside any box', () => {
+  const words = fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 100, size: 'max' }),
+    fc.string({ maxLength: 100, size: 'max' }),
+    fc.lorem({ maxCount: 30 }),
+  );
+  holdsFor(
+    words,
+    between(120, 900),
+    between(30, 400),
+    between(1, 5),
+    fc.constantFrom(...FACES),
+    (text, w, h, lines, face) => {
+      const picture = pictureOf((page) =>
+        page.words(`A${text}`, box(50, 50, w, h), { size: 90, lines, face, align: 'centre' }),
+      );
+      expect(textFaults(picture)).toEqual([]);
+    },
+  );
+});
+
+test.each(FACES)('the pixels of %s text fill the box that was measured, and no more', (face) => {
+  const style = { face, size: 120, color: '#000000', tracking: -0.03, lines: 2 };
+  const area = box(30, 30, 420, 170);
+  for (const write of [
+    (page) => page.words('Énjoy Åwy gowes, Jogja WAVY', area, style),
+    (page) => page.figure({ value: '407,7' }, area, style),
+  ]) {
+    const picture = { ...pictureOf(write), width: 480, height: 230 };
+    const [{ ink }] = textsOf(picture);
+    const pixelAt = pixelsOf(kit, picture);
+    const inked = repeat(480 * 230, (index) => [index % 480, Math.floor(index / 480)]).filter(
+      (point) => pixelAt(point)[3] > 127,
+    );
+    expect(
+      inked.filter(([x, y]) => x < ink.x - 1 || x > ink.right + 1 || y < ink.y - 1 || y > ink.bottom + 1),
+    ).toEqual([]);
+    expect(inked.some(([x]) => x > ink.right - 0.05 * ink.w)).toBe(true);
+  }
+});
+
+test.each([
+  ['Gowes & Kopi (JKT) → 100% “séru”', 'Gowes & Kopi (JKT) → 100% “séru”'],
+  ['Cafe\u0301\tride\n2', 'Café ride 2'],
+  ['👨‍👩‍👧 ❤️ 🇮🇩 自転車', ''],
+  ['No. 1️⃣ \u202Eride', 'No. 1 ride'],
+])('%j is drawn as %j', (typed, drawn) => {
+  expect(kit.drawable(typed)).toBe(drawn);
+});
+
+test('a route keeps its true proportions, north up and inside its box, at any latitude', () => {
+  holdsFor(between(-60, 60), between(300, 20_000), between(300, 20_000), (lat, eastM, northM) => {
+    const start = { lat, lng: 110 };
+    const route = prepareRoute([[start, offsetPoint(start, 0, northM), offsetPoint(start, eastM, northM)]]);
+    const view = viewOf(route, box(0, 0, 800, 500));
+    const [width, height] = [view.end.x - view.start.x, view.start.y - view.end.y];
+    expect(width / height / (eastM / northM)).toBeCloseTo(1, 2);
+    expect(Math.max(width / 800, height / 500)).toBeCloseTo(1, 5);
+  });
+});
+
+test('a route is never joined across a cut, and has no more points than a picture can show', () => {
+  const fixes = loopFixes(100_000, 43_200);
+  const route = prepareRoute([fixes.slice(0, 20_000), fixes.slice(22_000)]);
+  expect(viewOf(route, box(0, 0, 900, 900)).outline.match(/M/g)).toHaveLength(2);
+  expect(route.lines.flat().length).toBeLessThan(400);
+  expect(prepareRoute([[fixes[0]], []])).toBeNull();
+});
+
+test('a photo follows the finger, and covers its frame however it is dragged and zoomed', () => {
+  const frame = { w: 1080, h: 1920 };
+  const wide = { width: 2000, height: 960 };
+  expect(cropOf(wide, dragged(wide, CENTRED, frame, { dx: 200, dy: 50 }), frame)).toEqual({
+    x: expect.closeTo(630),
+    y: 0,
+    width: 540,
+    height: 960,
+  });
+  holdsFor(
+    between(10, 4000),
+    between(10, 4000),
+    between(-9000, 9000),
+    between(1, 50),
+    (width, height, dx, tenths) => {
+      const photo = { width, height };
+      const crop = cropOf(photo, dragged(photo, zoomed(CENTRED, tenths / 10), frame, { dx, dy: -dx }), frame);
+      expect(
+        Math.min(crop.x, crop.y, width - crop.x - crop.width, height - crop.y - crop.height),
+      ).toBeGreaterThan(-1e-6);
+      expect(crop.width / crop.height).toBeCloseTo(1080 / 1920);
+    },
+  );
+});
+
+test.each([
+  ['en', '05:30 WITA', 'Bring lights and reflective wear'],
+  ['id', '05.30 WITA', 'Bawa lampu dan pakaian reflektif'],
+])('a crowded event still fits its poster in %s', (language, time, lights) => {
+  const line = loopFixes(80_000, 400);
+  const route = prepareRoute([line]);
+  const event = {
+    title: 'Gowes bareng '.repeat(7),
+    startsAt: '2027-01-09T21:30:00Z',
+    regionCode: '51',
+    startPlace: 'Dauh Puri Kangin, Denpasar Barat',
+    lengthM: 80_000,
+    plan: { stops: repeat(20, (index) => line[index * 2]) },
+    warnings: [
+      { code: 'lights', severity: 'caution' },
+      ...repeat(60, (index) => ({ ...line[index * 6], code: 'hazard', severity: 'danger' })),
+    ],
+  };
+  const streets = prepareStreets(route, townStreets(80_000));
+  const picture = kit.compose(
+    poster,
+    describeEvent(kit, { event, route, streets, code: [[1]] }, language),
+    LOOK,
+  );
+  expect(textFaults(picture)).toEqual([]);
+  for (const words of [time, lights, '10 Januar', event.startPlace, '60 ', 'OpenStreetMap'])
+    expect(wordsOf(picture)).toContain(words);
+});

@@ -1,0 +1,127 @@
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { contentOfTrack } from '../../../../scripts/lib/cardContent.js';
+import { openKit } from '../../../../scripts/lib/drawingKit.js';
+import { loopFixes, straightFixes, townStreets } from '../../../test/cardRides.js';
+import { faintWords, textFaults, wordsOf } from '../../../test/pictureChecks.js';
+import { CARD_PALETTES } from '../../theme/cardPalettes.js';
+import { SIZES } from '../drawing/createKit.js';
+import { CENTRED } from '../drawing/photoCrop.js';
+import { repeat } from '../drawing/shapes.js';
+import { prepareStreets } from '../drawing/streetMap.js';
+import { describeRide } from './describeRide.js';
+import { LAYOUTS, PHOTO_LAYOUTS } from './layouts/index.js';
+
+const kit = await openKit();
+const LONG_TITLE = 'Gowes subuh Yogyakarta ke Parangtritis pulang pergi bareng teman-teman komunitas';
+const loop = loopFixes(42_700, 1500);
+const coRiders = (count, name = 'Pesepeda') =>
+  repeat(count, (index) => ({ displayName: `${name} ${index + 1}` }));
+const plain = contentOfTrack(loop, { title: 'Sunday loop' });
+const full = {
+  ...contentOfTrack(loop, { title: 'Sunday loop', coRiders: coRiders(3) }),
+  streets: prepareStreets(plain.route, townStreets(42_700)),
+  streakDays: 1234,
+};
+
+const RIDES = {
+  'a ride with no optional data': plain,
+  'a ride with streets, a streak and co-riders': full,
+  'a 300 m ride, with no track left after trimming': contentOfTrack(straightFixes(300, 0, 40)),
+  'a 600 km ride': contentOfTrack(loopFixes(600_000, 6000), { title: LONG_TITLE }),
+  'a straight north-south line': contentOfTrack(straightFixes(0, 12_000, 400)),
+  'a ride that never moved': contentOfTrack(loop.slice(0, 1)),
+  'a co-rider’s copy that has lost its track': contentOfTrack(loop, { points: [] }),
+  'an 80-character title': contentOfTrack(loop, { title: LONG_TITLE }),
+  'a title of one 100-letter word': contentOfTrack(loop, { title: 'W'.repeat(100) }),
+  emoji: contentOfTrack(loop, { title: 'Kopi ☕️ pagi 🚴🏽‍♀️🇮🇩 自転車', coRiders: [{ displayName: '🦄' }] }),
+  'ten co-riders': contentOfTrack(loop, { coRiders: coRiders(10) }),
+  'fifty co-riders with long names': contentOfTrack(loop, { coRiders: coRiders(50, 'M'.repeat(37)) }),
+};
+
+function draw(
+  content,
+  { layouts = Object.keys(LAYOUTS), size = 'story', palette = 'cobalt', photo, ...choices } = {},
+) {
+  const card = describeRide(kit, content, { language: 'en', showsSpeed: true, showsDate: true, ...choices });
+  return layouts.map((name) => ({
+    name,
+    ...kit.compose(LAYOUTS[name], card, { size, palette: CARD_PALETTES[palette], photo }),
+  }));
+}
+
+const inBothSizes = (content, options) =>
+  Object.keys(SIZES).flatMap((size) => draw(content, { ...options, size }));
+const faultsIn = (pictures, check) =>
+  pictures.flatMap((picture) => check(picture).map((fault) => `${picture.name} ${picture.height}: ${fault}`));
+const wordsOn = (name, content, options) => wordsOf(draw(content, { ...options, layouts: [name] })[0]);
+
+test.each(Object.keys(RIDES))('no text leaves its box or overlaps other text for %s', (name) => {
+  const pictures = ['id', 'en'].flatMap((language) =>
+    [true, false].flatMap((shows) =>
+      inBothSizes(RIDES[name], { language, showsSpeed: shows, showsDate: shows }),
+    ),
+  );
+  expect(pictures).toHaveLength(72);
+  expect(pictures.map(wordsOf).join()).not.toMatch(/\b(undefined|NaN|null|false)\b|{{|cards\./i);
+  expect(faultsIn(pictures, textFaults)).toEqual([]);
+});
+
+test.each(Object.keys(RIDES))('all text is drawn on a ground that it stands out from for %s', (name) => {
+  expect(
+    faultsIn(inBothSizes(RIDES[name], { language: 'id' }), (picture) => faintWords(kit, picture)),
+  ).toEqual([]);
+});
+
+test.each(Object.keys(CARD_PALETTES))(
+  'text stands out in %s, also on a white and a black photo',
+  async (palette) => {
+    const pictures = draw(plain, { palette });
+    for (const background of ['white', 'black']) {
+      const png = await sharp({ create: { width: 8, height: 6, channels: 3, background } })
+        .png()
+        .toBuffer();
+      const photo = {
+        ...(await kit.openPhoto(`data:image/png;base64,${png.toString('base64')}`)),
+        placing: CENTRED,
+      };
+      pictures.push(
+        ...inBothSizes(RIDES['an 80-character title'], { palette, photo, layouts: PHOTO_LAYOUTS }),
+      );
+    }
+    expect(faultsIn(pictures, (picture) => [...faintWords(kit, picture), ...textFaults(picture)])).toEqual(
+      [],
+    );
+  },
+);
+
+test.each(Object.keys(LAYOUTS))(
+  '%s shows a long title whole, follows the language and keeps what is hidden off',
+  (name) => {
+    expect(LONG_TITLE).toHaveLength(80);
+    expect(wordsOn(name, RIDES['an 80-character title']).toLowerCase()).toContain(LONG_TITLE.toLowerCase());
+    expect(wordsOn(name, RIDES.emoji)).toMatch(/^kopi pagi$/im);
+    // The ride starts on 2 January by UTC.
+    expect(wordsOn(name, full)).toMatch(/^(?=.*42\.\d)(?=.*3 jan\w* 2027)/is);
+    expect(wordsOn(name, full, { language: 'id' })).toMatch(/42,\d/);
+    expect(wordsOn(name, full, { showsSpeed: false, showsDate: false })).not.toMatch(/km\/h|2027|05:42/i);
+  },
+);
+
+test('the map credits OpenStreetMap exactly when it shows its streets', () => {
+  expect(wordsOn('streets', full)).toContain('© OpenStreetMap contributors');
+  expect(wordsOn('streets', plain)).not.toContain('OpenStreetMap');
+});
+
+test('the crew card names ten co-riders, and counts those that it has no room or letters for', () => {
+  expect(wordsOn('crew', RIDES['ten co-riders'])).toMatch(/Pesepeda 1, .*Pesepeda 10$/m);
+  const crowded = wordsOn('crew', RIDES['fifty co-riders with long names']);
+  expect(crowded.match(/M{37}/g).length + Number(/and (\d+) more/.exec(crowded)[1])).toBe(50);
+  expect(wordsOn('crew', RIDES.emoji)).toContain('With one other rider');
+  expect(wordsOn('crew', full)).toContain('1,234\nDAY STREAK');
+});
+
+test('splits are left out when the track lacks its ends, since their kilometres would be wrong', () => {
+  expect(wordsOn('pace', plain)).toContain('10–20 km');
+  expect(wordsOn('pace', contentOfTrack(loop, { points: loop.slice(20, -20) }))).not.toContain('10–20 km');
+});
