@@ -50,11 +50,14 @@ async function readFrame(file, offset) {
 async function unpack(file, { offset, bytes }) {
   const blob = new PbfReader(await readAt(file, offset, bytes)).readFields((field, found, pbf) => {
     if (field === 1) found.raw = pbf.readBytes();
+    else if (field === 2) found.rawBytes = pbf.readVarint();
     else if (field === 3) found.deflated = pbf.readBytes();
     else if (field >= 4 && field <= 7)
       throw new ExtractError('is not compressed with zlib; convert it with "osmium cat"');
   }, {});
-  return blob.raw ?? inflate(blob.deflated, { maxOutputLength: MAX_BLOCK_BYTES, chunkSize: 128 * 1024 });
+  // Room for all of it at once, so that no pieces are made and joined.
+  const chunkSize = Math.min(blob.rawBytes ?? 0, MAX_BLOCK_BYTES) + zlib.constants.Z_DEFAULT_CHUNK;
+  return blob.raw ?? inflate(blob.deflated, { maxOutputLength: MAX_BLOCK_BYTES, chunkSize });
 }
 
 function checkFeatures(header) {
