@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider, useSelector } from 'react-redux';
 import { FeedbackHost } from './components/feedback/FeedbackHost.js';
-import { Loading, Screen } from './components/index.js';
 import { core } from './core.js';
 import { RiderContext } from './data/hooks/useRider.js';
 import { setPageLanguage } from './device/pageLanguage.js';
@@ -13,6 +12,7 @@ import { i18n } from './i18n/index.js';
 import { Navigation } from './navigation/Navigation.js';
 import { OnboardingScreen } from './screens/OnboardingScreen.js';
 import { SignInScreen } from './screens/SignInScreen.js';
+import { StartingScreen } from './screens/StartingScreen.js';
 import { UnreadableScreen } from './screens/UnreadableScreen.js';
 
 const withFeedback = (screen) => (
@@ -30,13 +30,7 @@ function CurrentStage() {
 
   if (status === 'signedOut') return withFeedback(<SignInScreen />);
   if (status === 'unreadable') return withFeedback(<UnreadableScreen />);
-  if (status === 'starting') {
-    return (
-      <Screen dark>
-        <Loading />
-      </Screen>
-    );
-  }
+  if (status === 'starting') return <StartingScreen />;
   const { rider } = core.session;
   return (
     <RiderContext value={rider}>

@@ -5,9 +5,12 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useRider } from '../../data/hooks/useRider.js';
 
-// Someone else's alert must not cover the script of a rider who is on the phone to the police.
-const selectUnseenAlertId = ({ sos }) =>
-  sos.open ? undefined : sos.alerts?.findLast(({ isSeen }) => !isSeen)?.id;
+// Only the most pressing alert comes up by itself, or the others would count as seen after a flash.
+// None may cover the script of a rider who is on the phone to the police.
+function selectUnseenAlertId({ sos }) {
+  const alert = sos.alerts?.[0];
+  return alert && !alert.isSeen && !sos.open ? alert.id : null;
+}
 
 /** Brings up the guide after an SOS, and the alert screen when this rider is someone's contact. */
 export function SosNavigator() {

@@ -51,8 +51,8 @@ export function createSos(rider) {
     locating = startLocating(rider, openEvent);
     await queueCreation(openEvent.get());
     showGuide();
-    // Only the text needs a position.
-    if (contact()) locating.firstFix.then(handOff.advance);
+    // Only the text needs a position. Any wait, however short, puts drawing the guide before the composer.
+    if (contact() && !locating.hadFreshFix) locating.firstFix.then(handOff.advance);
     else handOff.advance();
   }
 
