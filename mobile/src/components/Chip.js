@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { colors, radii } from '../theme/index.js';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors, gutter, radii } from '../theme/index.js';
 import { useTone } from '../theme/Tone.js';
 import { Row } from './Stack.js';
 import { Text } from './Text.js';
@@ -40,7 +40,21 @@ export const ChipChoice = ({ label, options, value, onChange }) => (
   </Row>
 );
 
+/** A `ChipChoice` on one line, which scrolls from edge to edge. */
+export const ChipStrip = ({ style, ...choice }) => (
+  <ScrollView
+    horizontal
+    showsHorizontalScrollIndicator={false}
+    style={[styles.strip, style]}
+    contentContainerStyle={styles.stripContent}
+  >
+    <ChipChoice {...choice} />
+  </ScrollView>
+);
+
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { paddingHorizontal: gutter },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 export { Button, IconButton } from './Button.js';
 export { Card } from './Card.js';
-export { Chip, ChipChoice } from './Chip.js';
+export { Chip, ChipChoice, ChipStrip } from './Chip.js';
 export { EmptyState } from './EmptyState.js';
 export { Dialog } from './feedback/Dialog.js';
 export { ask, toast } from './feedback/feedback.js';

@@ -1,10 +1,10 @@
 import { ACHIEVEMENT_CATEGORIES } from '@cyclist-safety/shared/constants/achievements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BadgeSheet } from '../components/badges/BadgeSheet.js';
 import { UnlockDialog } from '../components/badges/UnlockDialog.js';
-import { Button, ChipChoice, ProgressBar, QueryState, Row, Screen } from '../components/index.js';
+import { Button, ChipStrip, ProgressBar, QueryState, Row, Screen } from '../components/index.js';
 import { useAchievements } from '../data/hooks/useAchievements.js';
 import { gutter } from '../theme/index.js';
 import { BadgeTile } from './Achievements/BadgeTile.js';
@@ -46,19 +46,13 @@ export function AchievementsScreen({ navigation }) {
           {() => (
             <>
               <ProgressBar label={tally} share={earned / badges.length} />
-              <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
+              <ChipStrip
+                label={t('achievements.filter')}
+                options={FILTERS.map((value) => ({ value, label: t(`badge.category.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
                 style={styles.strip}
-                contentContainerStyle={styles.chips}
-              >
-                <ChipChoice
-                  label={t('achievements.filter')}
-                  options={FILTERS.map((value) => ({ value, label: t(`badge.category.${value}`) }))}
-                  value={filter}
-                  onChange={setFilter}
-                />
-              </ScrollView>
+              />
               <Row gap={8} wrap style={styles.grid}>
                 {badges
                   .filter(({ category }) => filter === 'all' || category === filter)
@@ -84,7 +78,6 @@ export function AchievementsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -gutter },
-  chips: { paddingHorizontal: gutter },
+  strip: { marginHorizontal: -gutter },
   grid: { alignItems: 'stretch' },
 });

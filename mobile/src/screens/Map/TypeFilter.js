@@ -1,9 +1,8 @@
 import { HAZARD_TYPES } from '@cyclist-safety/shared/constants/hazards';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ChipChoice } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { ChipStrip } from '../../components/index.js';
 import { HazardIcon } from '../../components/map/HazardIcon.js';
-import { gutter } from '../../theme/index.js';
 
 const iconOf = (type) =>
   function TypeIcon() {
@@ -18,23 +17,16 @@ export const typeOptions = (t) =>
 export function TypeFilter(choice) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+    <ChipStrip
+      label={t('hazardMap.filter')}
+      options={[{ label: t('hazardMap.all') }, ...typeOptions(t)]}
+      {...choice}
       style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
-      <ChipChoice
-        label={t('hazardMap.filter')}
-        options={[{ label: t('hazardMap.all') }, ...typeOptions(t)]}
-        {...choice}
-      />
-    </ScrollView>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { paddingHorizontal: gutter, paddingBottom: 10 },
+  strip: { marginBottom: 10 },
   chip: { paddingLeft: 10, paddingRight: 14 },
 });
