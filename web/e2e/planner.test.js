@@ -3,6 +3,8 @@ import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { measureRoute, pointAt } from '@cyclist-safety/shared/calc/routeMeasure';
 import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { formatFor } from '@cyclist-safety/shared/text/format';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { lacksRealData } from '../../packages/shared/test/realData.js';
 import { importExtract } from '../../server/roads/import/importExtract.js';
@@ -33,6 +35,11 @@ const rideAlong = (phone, route, fromM, toM = route.lengthM) =>
       ...pointAt(route, fromM + second * SPEED_MS),
     })),
   );
+
+async function qrCodeIn(file) {
+  const { data, info } = await sharp(file).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(data, info.width, info.height)?.data;
+}
 
 async function saveRide(phone, rider) {
   await phone.press(t('record.stop'));
@@ -100,7 +107,7 @@ describe.skipIf(lacksRealData)('on the roads of Jakarta', () => {
     expect((await saveRide(phone, rider)).routeId).toBe(saved.id);
   });
 
-  test('a rider joins an event, is guided along it offline, and the log keeps the event', async () => {
+  test('a rider joins an event, shares its poster, is guided offline, and the log keeps the event', async () => {
     const waypoints = [MENTENG, offsetPoint(MENTENG, 700, -400), offsetPoint(MENTENG, 500, 600)];
     const { polyline, turns } = (await admin.post('/routes/directions', { waypoints })).body;
     const route = measureRoute(decodePolyline(polyline));
@@ -114,6 +121,12 @@ describe.skipIf(lacksRealData)('on the roads of Jakarta', () => {
     const phone = await openPhone({ rider, path: `events/${event.id}`, ...WITH_RECEIVER });
     await phone.press(t('events.join'));
     await phone.sees(t('events.joinedToast'));
+    await phone.press(t('poster.open'));
+    const poster = phone.page.waitForEvent('download');
+    await phone.press(t('common.share'));
+    expect(await qrCodeIn(await (await poster).path())).toBe(event.url);
+    await phone.press(t('common.back'));
+
     await phone.context.setOffline(true);
     await phone.press(t('guidance.startEvent'));
     await phone.sees(t('guidance.approaching.title'));
@@ -139,4 +152,15 @@ describe.skipIf(lacksRealData)('on the roads of Jakarta', () => {
     expect(ride.eventId).toBe(event.id);
     expect(ride.distanceM / (route.lengthM + detour.lengthM)).toBeCloseTo(1, 1);
   });
+});
+
+test('an event stays joined when the signal goes before it is read again', async () => {
+  const event = await approvedEvent(admin, admin);
+  const phone = await openPhone({ rider: await server.signIn(), path: `events/${event.id}` });
+  await phone.sees(t('events.join'));
+  await phone.page.route(`${server.url}/events/${event.id}`, (route) => route.abort());
+  await phone.press(t('events.join'));
+  await phone.sees(t('events.joinedToast'));
+  await phone.page.reload();
+  await phone.sees(t('guidance.startEvent'));
 });

@@ -90,7 +90,7 @@ function pointsOfSpan(graph, { edge, fromM, toM }) {
 export const pointsOfPath = (graph, path) =>
   path.flatMap((span, index) => pointsOfSpan(graph, span).slice(index === 0 ? 0 : 1));
 
-export const lengthOfSpanM = ({ fromM, toM }) => Math.abs(toM - fromM);
+const lengthOfSpanM = ({ fromM, toM }) => Math.abs(toM - fromM);
 export const lengthOfPathM = (path) => path.reduce((sum, span) => sum + lengthOfSpanM(span), 0);
 
 /** The same path without the stretches that it rides out and straight back. */
