@@ -50,7 +50,7 @@ async function checkPhoto(file) {
 const encode = (input, sidePx) =>
   // Some phones write JPEGs that draw a harmless warning, which sharp's default would refuse.
   sharp(input, { failOn: 'truncated', autoOrient: true })
-    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
+    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
     .flatten({ background: BEHIND_TRANSPARENCY })
     .jpeg({ quality: PHOTO_QUALITY_PERCENT })
     .toBuffer({ resolveWithObject: true });

@@ -31,22 +31,23 @@ describe('who may do what', async () => {
   await owner.put(`/blocks/${blocked.id}`);
 
   test.each([
-    ['GET', `/media/${mediaKey}`, undefined, [401, 404, 404, 200, 200]],
-    ['GET', `/media/${mediaKey}?size=thumb`, undefined, [401, 404, 404, 200, 200]],
+    ['GET', '/media/:key', undefined, [401, 404, 404, 200, 200]],
+    ['GET', '/media/:key?size=thumb', undefined, [401, 404, 404, 200, 200]],
     ['GET', '/stories', undefined, [401, 200, 200, 200, 200]],
     ['POST', '/stories', { mediaKey }, [401, 400, 400, 400, 400]],
     ['POST', '/stories', { id, mediaKey }, [401, 409, 409, 409, 200]],
-    ['PUT', `/stories/${id}/view`, undefined, [401, 404, 404, 204, 204]],
-    ['GET', `/stories/${id}/viewers`, undefined, [401, 404, 404, 404, 200]],
+    ['PUT', '/stories/:id/view', undefined, [401, 404, 404, 204, 204]],
+    ['GET', '/stories/:id/viewers', undefined, [401, 404, 404, 404, 200]],
     ['POST', '/reports', { storyId: id, reason: 'spam' }, [401, 404, 404, 200, 400]],
     ['POST', '/reports', { userId: owner.id, reason: 'spam' }, [401, 200, 200, 200, 400]],
     ['GET', '/admin/reports', undefined, [401, 403, 403, 403, 403]],
-    ['POST', `/admin/reports/${id}/review`, { status: 'removed' }, [401, 403, 403, 403, 403]],
-    ['DELETE', `/stories/${id}`, undefined, [401, 404, 404, 404, 204]],
+    ['POST', '/admin/reports/:id/review', { status: 'removed' }, [401, 403, 403, 403, 403]],
+    ['DELETE', '/stories/:id', undefined, [401, 404, 404, 404, 204]],
   ])('%s %s as signed out, blocked, stranger, follower and owner', async (method, route, body, expected) => {
+    const url = route.replace(':key', mediaKey).replace(':id', id);
     const statuses = [];
     for (const caller of [server.guest, blocked, stranger, follower, owner])
-      statuses.push(await statusOf(caller.call(method, route, body)));
+      statuses.push(await statusOf(caller.call(method, url, body)));
     expect(statuses).toEqual(expected);
   });
 });
