@@ -101,6 +101,9 @@ test('a co-rider tagged offline gets a copy, and unlocks wait for the end of a r
   const copiesOf = async (rider) => (await rider.get('/rides')).body.items;
   await expect.poll(() => copiesOf(fajar)).toMatchObject([{ taggedByName: 'Eko' }]);
   expect(await copiesOf(gita)).toEqual([]);
+  await phone.press(t('common.back'));
+  await phone.sees(t('coRiders.title'));
+  await phone.sees('Fajar Nugroho');
 
   const tagged = await openPhone({ rider: fajar, path: 'social' });
   const announcement = t('achievements.new', { count: 2 });
