@@ -8,11 +8,11 @@ import { publicPages } from './middleware/publicPages.js';
 import { logRequests } from './middleware/requestLog.js';
 import { handlers } from './routes/index.js';
 
-export function createApp(ctx) {
+export function createApp(ctx, beforeApi) {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', ctx.config.trustedProxies);
-  app.use(logRequests(ctx.log), helmet());
+  app.use(logRequests(ctx.log), helmet(), ...beforeApi);
   mountApi(app, ctx, handlers);
   app.use('/app', browserApp());
   app.use(publicPages(), mapFrame());

@@ -14,12 +14,15 @@ const SLOWEST_UPLOAD_MS = 30 * 60_000;
 // Longer than a proxy's usual minute, and than the 5 s between live positions, which is Node's default.
 const KEEP_ALIVE_MS = 75_000;
 
-/** Opens the database, starts background work and listens. `overrides` are those of `openContext`. */
-export async function startServer(config, overrides) {
+/**
+ * Opens the database, starts background work and listens. `beforeApi` is middleware that sees each request
+ * first, and the other `overrides` are those of `openContext`.
+ */
+export async function startServer(config, { beforeApi = [], ...overrides } = {}) {
   const ctx = await openContext({ ...config }, overrides);
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
-    createApp(ctx),
+    createApp(ctx, beforeApi),
   );
   let url, metricsUrl;
   try {
@@ -45,5 +48,5 @@ export async function startServer(config, overrides) {
     await ctx.close();
   }
 
-  return { url, metricsUrl, ctx, jobs, close };
+  return { url, metricsUrl, ctx, jobs, httpServer, close };
 }

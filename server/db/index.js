@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-import { openEmbedded } from './embedded.js';
+import { openEmbedded, openInMemory } from './embedded.js';
 import { openPostgres } from './postgres.js';
 
 const migrate = (db, log) =>
@@ -17,15 +17,18 @@ const migrate = (db, log) =>
     }),
   );
 
+function connect({ isInMemory, databaseUrl, dataDir }, log) {
+  if (isInMemory) return openInMemory();
+  return databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir);
+}
+
 /**
  * The database as `query(sql, params)`, `one(sql, params)` and `tx(work)`, whichever driver is behind it.
  * Rows have camelCase keys. Pass JSON as `JSON.stringify(value)` to a parameter cast `$1::text::jsonb`.
  */
 export async function openDatabase(config, log) {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = config.databaseUrl
-    ? await openPostgres(config.databaseUrl, log)
-    : await openEmbedded(config.dataDir);
+  const db = await connect(config, log);
   try {
     if (config.migrateOnStart) await migrate(db, log);
   } catch (error) {
