@@ -5,7 +5,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
  * Counts one use of the budget named `key`, in the database so that it holds across servers.
  * Resolves to 0 within the budget, and past it to the seconds until it is renewed.
  */
-export async function spend(db, key, { count, perSec }) {
+async function spend(db, key, { count, perSec }) {
   const limiter = new RateLimiterPostgres({
     storeClient: { query: async ({ text, values }) => ({ rows: await db.query(text, values) }) },
     storeType: 'client',

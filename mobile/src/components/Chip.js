@@ -5,14 +5,13 @@ import { Row } from './Stack.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** A filter that is on or off. */
-export function Chip({ label, icon: Icon, selected, role = 'checkbox', style, ...props }) {
+function Chip({ label, icon: Icon, selected, style, ...props }) {
   const tone = useTone();
   const ink = selected ? colors.white : tone.accent;
   return (
     <Touchable
       label={label}
-      role={role}
+      role="radio"
       aria-checked={Boolean(selected)}
       style={[styles.chip, { backgroundColor: selected ? colors.accent : tone.accentTint }, style]}
       {...props}

@@ -14,7 +14,7 @@ export const isRefusal = (error) =>
   error.status < 500 &&
   !RETRYABLE_STATUSES.includes(error.status);
 
-export const pathOf = (endpoint, params) =>
+const pathOf = (endpoint, params) =>
   endpoint.path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
 
 // A call that asked for bytes gets its refusal as bytes too.

@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { DAY_MS, MINUTE_MS } from '@cyclist-safety/shared/constants/time';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { findOldestUndeliveredNoticeTime } from '../../repositories/sosNotices.js';
 import { startServer } from '../../server.js';
 import { codeIn, createClient, newPhone } from '../support/client.js';
-import { startMailServer, startSmsGateway } from '../support/gateways.js';
-import { useTestServer } from '../support/useTestServer.js';
+import { useServerWithGateways } from '../support/useTestServer.js';
 
-const [sms, mail] = [await startSmsGateway(), await startMailServer()];
-const server = await useTestServer({ SMPP_URL: sms.url, SMTP_URL: mail.url, LOG_LEVEL: 'silent' });
-afterAll(() => [sms, mail].forEach((gateway) => gateway.close()));
+const { server, sms, mail } = await useServerWithGateways();
 
 const JAKARTA = { lat: -6.2, lng: 106.816666 };
 const NOWHERE = { lat: null, lng: null };

@@ -1,12 +1,9 @@
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { codeIn, newPhone } from '../support/client.js';
-import { startMailServer, startSmsGateway } from '../support/gateways.js';
-import { useTestServer } from '../support/useTestServer.js';
+import { useServerWithGateways } from '../support/useTestServer.js';
 
-const [sms, mail] = [await startSmsGateway(), await startMailServer()];
-const server = await useTestServer({ SMPP_URL: sms.url, SMTP_URL: mail.url, LOG_LEVEL: 'silent' });
+const { server, sms, mail } = await useServerWithGateways();
 const { guest } = server;
-afterAll(() => [sms, mail].forEach((gateway) => gateway.close()));
 
 test('a code sent over SMPP signs in, and nothing is written to the message file', async () => {
   const phone = newPhone();

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '../constants/time.js';
 const STOP_MS = CHECKPOINT_STOP_MIN * MINUTE_MS;
 
 /** A checkpoint this near an end is where the group meets or parts, and costs no time. */
-export const END_ZONE_M = 200;
+const END_ZONE_M = 200;
 
 /** When the group is where, at a steady pace with a stop at each of `stopsM`, which are in route order. */
 export function createTimetable({ startTime, lengthM, paceKmh, stopsM }) {

@@ -18,13 +18,6 @@ export const turn = z.object({
   street: z.string().nullable(),
 });
 
-/** A part of a route that follows trunk or primary roads. */
-export const mainRoadStretch = z.object({
-  fromKm: z.number(),
-  toKm: z.number(),
-  name: z.string().nullable(),
-});
-
 export const loopRequest = z.object({
   lat: latitude,
   lng: longitude,
