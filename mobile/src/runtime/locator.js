@@ -21,6 +21,7 @@ export function createLocator(rider) {
   let source = device.location;
   let stopWatching = null;
   let hasFailed = false;
+  let hasDelivered = false;
   let lastFix = null;
   let storedAt = -Infinity;
 
@@ -32,7 +33,7 @@ export function createLocator(rider) {
 
   function remember(reported) {
     if (!reported || !isOnEarth(reported)) return null;
-    const fix = onPhoneClock(reported);
+    const fix = onPhoneClock(reported, !hasDelivered);
     const isOutdated = lastFix && fix.t < lastFix.t && lastFix.t <= device.clock.now();
     if (!isOutdated) lastFix = fix;
     if (rider.isOpen && Math.abs(lastFix.t - storedAt) >= STORE_EVERY_MS) storeLastFix();
@@ -43,6 +44,7 @@ export function createLocator(rider) {
     hasFailed = false;
     const fix = remember(reported);
     if (!fix) return;
+    hasDelivered = true;
     for (const { onFix } of [...holds]) {
       try {
         onFix?.(fix);
@@ -55,6 +57,7 @@ export function createLocator(rider) {
   function unwatch() {
     stopWatching?.();
     stopWatching = null;
+    hasDelivered = false;
     hasFailed = false;
   }
 

@@ -116,6 +116,8 @@ async function runSchedule(server, seed, tamper) {
   for (let second = 0; second < RECOVERY_SEC && (second < WRAP_UP_SEC || !isSettled()); second++) {
     await passSecond((app) => ({ 20: rider.unlock, 24: rider.save, 27: rider.save })[second]?.(app));
   }
+  // Long enough for the lease on a dead server's job to run out.
+  server.pass(MINUTE_MS);
   await server.runJobs();
   const { outbox, sos } = phone.app().store.getState();
   if (outbox.length > 0) ledger.fault('a write was never taken');

@@ -12,12 +12,13 @@ export function createFixTimes(clock) {
   let isGuess = false;
   let previous = null;
 
-  return (fix) => {
+  return (fix, isFirstOfWatcher) => {
     const now = clock.now();
     const lagMs = now - fix.t;
     const changeMs = previous ? Math.abs(lagMs - previous.lagMs) : Infinity;
     const isSteady = changeMs < Math.min(TOLERANCE_MS, (fix.t - previous?.t) / 2);
-    const wasSetBack = lagMs < skewMs && (isGuess || changeMs > LEAP_MS || now < previous.now);
+    const endsSilence = isFirstOfWatcher || now - previous?.now > TOLERANCE_MS;
+    const wasSetBack = lagMs < skewMs && (isGuess || endsSilence || changeMs > LEAP_MS || now < previous.now);
     const isOff = (isSteady || wasSetBack) && Math.abs(lagMs - skewMs) > TOLERANCE_MS;
     if (isOff) skewMs = lagMs;
     isGuess = !isSteady && (isGuess || isOff);

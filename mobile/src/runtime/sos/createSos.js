@@ -51,8 +51,8 @@ export function createSos(rider) {
     locating = startLocating(rider, openEvent);
     await queueCreation(openEvent.get());
     showGuide();
-    // Only the text needs a position. Any wait, however short, puts drawing the guide before the composer.
-    if (contact() && !locating.hadFreshFix) locating.firstFix.then(handOff.advance);
+    // Only the text needs a position.
+    if (contact()) locating.firstFix.then(handOff.advance);
     else handOff.advance();
   }
 
@@ -71,6 +71,8 @@ export function createSos(rider) {
     if (!isPress) alarm.sound();
     else if (!isDoubleTap) {
       pressedAt = clock.now();
+      // The time alone would swallow a later press if the clock were set back to this moment.
+      clock.after(DOUBLE_TAP_MS, () => (pressedAt = -Infinity));
       alarm.silence();
       if (contact() || !device.appState.isInFront()) handOff.remindToCall();
     }

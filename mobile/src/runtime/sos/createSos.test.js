@@ -108,6 +108,14 @@ describe('a press', () => {
     await expect.poll(app.onServer).toHaveLength(2);
   });
 
+  test('is no double tap just because the clock was set back', async () => {
+    const app = await openApp();
+    await app.raise('button', 20_000);
+    app.clock.shift(-20_000);
+    await app.raise();
+    expect(app.openedUrls).toEqual(['tel:110', 'tel:110']);
+  });
+
   test('with no contact dials without waiting for a fix, and a contact added later is alerted', async () => {
     const app = await openApp({ contact: null, fix: null });
     await app.raise();

@@ -70,5 +70,5 @@ export function startLocating({ device, locator }, openEvent) {
     locator.once({ timeoutMs: FIRST_FIX_WAIT_MS }).then(consider).finally(resolve);
   });
 
-  return { hadFreshFix: isUsable(gradeAtFirst), firstFix, stop };
+  return { firstFix, stop };
 }
