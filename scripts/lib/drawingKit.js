@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createKit } from '../../mobile/src/components/drawing/createKit.js';
+import { withOpaqueSurfaces } from '../../mobile/src/device/opaqueSurfaces.js';
 
 const fromApp = createRequire(new URL('../../mobile/', import.meta.url));
 const WEIGHTS = {
@@ -14,7 +15,8 @@ const WEIGHTS = {
 /** The app's drawing kit on CanvasKit, with the `Skia` that it draws with. */
 export async function openKit() {
   globalThis.CanvasKit = await fromApp('canvaskit-wasm/bin/full/canvaskit')();
-  const Skia = fromApp('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi(globalThis.CanvasKit);
+  const { JsiSkApi } = fromApp('@shopify/react-native-skia/lib/commonjs/skia/web');
+  const Skia = withOpaqueSurfaces(JsiSkApi(globalThis.CanvasKit));
   const read = (weight) =>
     readFileSync(fromApp.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
   const fontFiles = Object.entries(WEIGHTS).map(([face, weight]) => [

@@ -62,7 +62,7 @@ test('acceptance check 10: each of the nine layouts exports its own PNG, also of
     await choose(phone, `layout.${layout}`);
     const png = sharp(await exportPng(phone));
     expect(await png.metadata()).toMatchObject({ format: 'png', width: 1080, height: 1920 });
-    const pixels = await png.resize(54).raw().toBuffer();
+    const pixels = await png.resize(54).ensureAlpha().raw().toBuffer();
     expect(new Set(pixels).size, layout).toBeGreaterThan(100);
     expect(pixels[3], layout).toBe(layout === 'sticker' ? 0 : 255);
     pictures.add(pixels.toString('base64'));

@@ -1,14 +1,15 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
-import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import engineUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { useEffect, useRef } from 'react';
 import { codedError } from '../lib/codedError.js';
 import { readFontFiles } from './fontFiles.js';
+import { withOpaqueSurfaces } from './opaqueSurfaces.js';
 
 const SHARPEST_PIXEL_RATIO = 2;
 
 let files;
+let Skia;
 
 async function download(url) {
   // Each file's name holds a hash of it, so a cached copy is never out of date.
@@ -29,31 +30,31 @@ export async function loadSkia() {
   const localUrl = URL.createObjectURL(new Blob([engine], { type: 'application/wasm' }));
   await LoadSkiaWeb({ locateFile: () => localUrl });
   URL.revokeObjectURL(localUrl);
-  const Skia = JsiSkApi(globalThis.CanvasKit);
+  Skia = withOpaqueSurfaces(JsiSkApi(globalThis.CanvasKit));
   const fontFiles = Object.entries(fonts).map(([face, bytes]) => [face, Skia.Data.fromBytes(bytes)]);
   return { Skia, fontFiles: Object.fromEntries(fontFiles) };
+}
+
+function paint(element, draw, width, height) {
+  const surface = Skia.Surface.Make(width, height, true);
+  draw(surface.getCanvas(), width);
+  const image = surface.makeImageSnapshot();
+  const pixels = new ImageData(new Uint8ClampedArray(image.readPixels().buffer), width);
+  [image, surface].forEach((object) => object.dispose());
+  Object.assign(element, { width, height }).getContext('2d').putImageData(pixels, 0, 0);
 }
 
 // Skia's own view takes a WebGL context each, and phone browsers allow fewer than the editor shows.
 export function SkiaDrawing({ draw, width, height }) {
   const element = useRef(null);
   useEffect(() => {
+    const ratio = Math.min(window.devicePixelRatio, SHARPEST_PIXEL_RATIO);
     // A task each, so that a dozen drawings do not hold up a tap.
-    const timer = setTimeout(() => {
-      if (!element.current) return;
-      const ratio = Math.min(window.devicePixelRatio, SHARPEST_PIXEL_RATIO);
-      Object.assign(element.current, {
-        width: Math.round(width * ratio),
-        height: Math.floor(height * ratio),
-      });
-      const { CanvasKit } = globalThis;
-      const surface = new JsiSkSurface(CanvasKit, CanvasKit.MakeSWCanvasSurface(element.current));
-      surface.getCanvas().clear(CanvasKit.TRANSPARENT);
-      draw(surface.getCanvas(), element.current.width);
-      surface.flush();
-      surface.dispose();
-    });
+    const timer = setTimeout(
+      () =>
+        element.current && paint(element.current, draw, Math.ceil(width * ratio), Math.ceil(height * ratio)),
+    );
     return () => clearTimeout(timer);
   }, [draw, width, height]);
-  return <canvas ref={element} style={{ position: 'relative', width, height }} />;
+  return <canvas ref={element} style={{ width, height }} />;
 }

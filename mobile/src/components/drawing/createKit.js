@@ -32,12 +32,17 @@ export function createKit(Skia, fontFiles) {
         figure: (...parts) => setFigure(fonts, ...parts),
         photo: photo && { kind: 'photo', photo, area },
       };
-      return { width: area.w, height: area.h, ...group({}, layout(content, page)) };
+      return {
+        width: area.w,
+        height: area.h,
+        isOpaque: !layout.isTransparent,
+        ...group({}, layout(content, page)),
+      };
     },
 
     /** A picture's PNG in base64. It is drawn afresh in memory, so it never depends on what a view shows yet. */
     encode(picture) {
-      const surface = Skia.Surface.Make(picture.width, picture.height);
+      const surface = Skia.Surface.Make(picture.width, picture.height, picture.isOpaque);
       let image;
       try {
         surface.getCanvas().clear(Skia.Color('transparent'));

@@ -15,7 +15,13 @@ const skiaRect = ({ x, y, w, h }) => ({ x, y, width: w, height: h });
 /** Draws marks on a Skia canvas, and frees all that it made: CanvasKit collects no garbage. */
 export function paintMarks({ Skia, fonts }, canvas, marks) {
   const made = [];
+  const paths = new Map();
   const own = (object) => made[made.push(object) - 1];
+
+  function pathOf(outline) {
+    if (!paths.has(outline)) paths.set(outline, own(Skia.Path.MakeFromSVGString(outline)));
+    return paths.get(outline);
+  }
 
   function paintOf(color, strokeWidth) {
     const paint = own(Skia.Paint());
@@ -33,7 +39,7 @@ export function paintMarks({ Skia, fonts }, canvas, marks) {
       const paint = paintOf(color, width);
       if (!isBlunt) paint.setStrokeCap(ROUND);
       if (dash) paint.setPathEffect(own(Skia.PathEffect.MakeDash(dash, 0)));
-      if (outline) canvas.drawPath(own(Skia.Path.MakeFromSVGString(outline)), paint);
+      if (outline) canvas.drawPath(pathOf(outline), paint);
     },
     fade({ area, stops }) {
       const paint = paintOf();
@@ -56,7 +62,7 @@ export function paintMarks({ Skia, fonts }, canvas, marks) {
     },
     group({ clip, turn, move, scale, marks: inner }) {
       canvas.save();
-      if (clip) canvas.clipPath(own(Skia.Path.MakeFromSVGString(clip)), CLIP_INTERSECT, true);
+      if (clip) canvas.clipPath(pathOf(clip), CLIP_INTERSECT, true);
       if (turn) canvas.rotate(...turn);
       if (move) canvas.translate(...move);
       if (scale) canvas.scale(scale, scale);

@@ -1,6 +1,6 @@
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { flatten, thin } from './route.js';
-import { fill, mix, rectangle, repeat, segment, stroke } from './shapes.js';
+import { fill, group, mix, rectangle, repeat, segment, stroke } from './shapes.js';
 
 const DETAIL_SHARE = 1 / 700;
 const GRID_STEP = 60;
@@ -31,15 +31,23 @@ function surveyGrid(area, faint, clear) {
   ];
 }
 
+const hairlines = (outline, color) => stroke(outline, color, 1, { isBlunt: true });
+
+// Skia draws thousands of hairlines three times over faster than it outlines them once as wide strokes.
+const doubled = (mark) =>
+  [
+    [0, -0.7],
+    [-0.6, 0.35],
+    [0.6, 0.35],
+  ].map((move) => group({ move }, [mark]));
+
 /** The ground of a map: its streets where they are known, and a grid elsewhere. */
 export const streetMap = (streets, view, area, { ground, ink }) => [
   fill(rectangle(area), ground),
   streets
     ? [
-        stroke(view.outlineOf(streets.minor), mix(ground, ink, 0.6), 1, { isBlunt: true }),
-        streets.major.map((line) =>
-          stroke(view.outlineOf([line]), mix(ground, ink, 0.7), 3, { isBlunt: true }),
-        ),
+        hairlines(view.outlineOf(streets.minor), mix(ground, ink, 0.65)),
+        doubled(hairlines(view.outlineOf(streets.major), mix(ground, ink, 0.8))),
       ]
     : surveyGrid(area, mix(ground, ink, 0.16), mix(ground, ink, 0.8)),
 ];

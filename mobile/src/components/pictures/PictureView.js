@@ -2,7 +2,8 @@ import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SkiaDrawing } from '../../device/skia.js';
 import { tones } from '../../theme/index.js';
-import { fill, repeat } from '../drawing/shapes.js';
+import { box } from '../drawing/boxes.js';
+import { fill, rectangle, repeat } from '../drawing/shapes.js';
 
 const CHECK = 120;
 const MARGIN = 16;
@@ -18,10 +19,18 @@ function chequers({ width, height }) {
   );
 }
 
+const onChequers = (picture) => ({
+  ...picture,
+  marks: [
+    fill(rectangle(box(0, 0, picture.width, picture.height)), tones.dark.tile),
+    chequers(picture),
+    ...picture.marks,
+  ],
+});
+
 export const PictureView = memo(function PictureView({ kit, picture, width, label }) {
   const draw = useCallback(
-    (canvas, pixelWidth) =>
-      kit.draw(canvas, { ...picture, marks: [chequers(picture), ...picture.marks] }, pixelWidth),
+    (canvas, pixelWidth) => kit.draw(canvas, picture.isOpaque ? picture : onChequers(picture), pixelWidth),
     [kit, picture],
   );
   return (

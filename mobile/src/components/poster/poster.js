@@ -2,7 +2,7 @@ import { colors } from '../../theme/colors.js';
 import { box, boxAround, columns, inset, REST, rows } from '../drawing/boxes.js';
 import { brand, HEADLINE, LABEL } from '../drawing/motifs.js';
 import { routeLine, viewOf } from '../drawing/route.js';
-import { circle, fill, group, rectangle, stroke } from '../drawing/shapes.js';
+import { circle, fill, group, mix, rectangle, stroke } from '../drawing/shapes.js';
 import { streetMap } from '../drawing/streetMap.js';
 
 // The blank border that the QR standard asks for.
@@ -49,7 +49,7 @@ function routeMap({ route, streets, stops, hazards, streetCredit }, page, area) 
   const { night, main, pop, white } = page.palette;
   const view = viewOf(route, inset(area, 110, 70));
   return group({ clip: rectangle(area) }, [
-    streetMap(streets, view, area, { ground: night, ink: main }),
+    streetMap(streets, view, area, { ground: night, ink: mix(main, white, 0.25) }),
     routeLine(view, { color: pop, ground: night, width: 11, casing: 6 }),
     hazards.map((spot) => warningSign(view.place(spot), night)),
     stopMarkers(page, stops.map(view.place)),

@@ -1,6 +1,6 @@
 import { box, boxAround, columns, inset, REST, rows } from '../../drawing/boxes.js';
 import { brand, HEADLINE, LABEL } from '../../drawing/motifs.js';
-import { fill, group, mix, rectangle, repeat, segment, stroke, translucent } from '../../drawing/shapes.js';
+import { fill, group, mix, rectangle, repeat, segment, stroke } from '../../drawing/shapes.js';
 import { routeOrWheel } from '../parts.js';
 
 const TEETH = 24;
@@ -22,6 +22,11 @@ function tablecloth({ area, palette: { main, white } }) {
       mix(main, white, 0.17 * ((column % 2) + (row % 2))),
     );
   });
+}
+
+// Scaling a photo is the slowest part of an export, and the slip hides half of it.
+function photoAround({ area, photo }, { x, y, w, h }) {
+  return group({ clip: `${rectangle(area)}M${x} ${y}v${h}h${w}v${-h}Z` }, [photo]);
 }
 
 // Decoration: its bars come from the ride's figures, so no two receipts look alike.
@@ -86,9 +91,9 @@ export function receipt(card, page) {
   const centred = { color: night, align: 'centre' };
   const rule = (y) => stroke(segment(body.x, y, body.right, y), night, 3, { dash: [14, 10], isBlunt: true });
   return [
-    page.photo ? [fill(rectangle(page.area), night), page.photo] : tablecloth(page),
+    page.photo ? [fill(rectangle(page.area), night), photoAround(page, inset(slip, 40))] : tablecloth(page),
     group({ turn: [page.pick(2.5, 2), slip.cx, slip.cy] }, [
-      group({ move: [16, 18] }, [fill(tornSlip(slip), page.photo ? translucent(night, 0.4) : night)]),
+      group({ move: [16, 18] }, [fill(tornSlip(slip), night)]),
       fill(tornSlip(slip), paper),
       brand(page, card.brand, top, centred),
       page.words(card.title, title, {

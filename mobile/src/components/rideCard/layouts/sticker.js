@@ -74,3 +74,5 @@ export function sticker(card, page) {
     ]),
   ];
 }
+
+sticker.isTransparent = true;
