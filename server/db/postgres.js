@@ -1,71 +1,88 @@
 import pg from 'pg';
 import { OperatorError } from '../lib/errors.js';
+import { keepListening } from './listener.js';
+import { watchForOutage } from './outage.js';
 import { PARSERS, createHandle } from './rows.js';
 
-const POOL_SIZE = 20;
+const ORDINARY = { size: 14, patienceMs: 60_000 };
+const URGENT = { size: 6, patienceMs: 10_000 };
+const KEPT_OPEN = 2;
 const CONNECT_TIMEOUT_MS = 10_000;
-const RELISTEN_AFTER_MS = 500;
+const PROBE_AFTER_MS = 10_000;
 
 const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format) };
-const runOn = (target) => (text, values) => target.query({ text, values, rowMode: 'array' });
 
-/** A PostgreSQL server. Connections that it drops are replaced, the listening one too. */
-export async function openPostgres(connectionString, log) {
-  const settings = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  // PostgreSQL's JIT spends over 100 ms on compiling route checks that then run in 3.
-  const pool = new pg.Pool({ ...settings, max: POOL_SIZE, options: '-c jit=off' });
-  const reportLoss = (err) => log.warn({ err }, 'A database connection was lost');
-  // The pool repeats an idle connection's error, and an error event with no listener ends the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', reportLoss));
-  await pool.query('SELECT 1').catch((error) => {
-    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${error.message || error.code}`);
+function openPool(settings, { size, patienceMs }, outage) {
+  const pool = new pg.Pool({
+    ...settings,
+    min: KEPT_OPEN,
+    max: size,
+    // Each side gives up on the other, so a vanished server frees its locks and a vanished database our calls.
+    query_timeout: patienceMs,
+    statement_timeout: patienceMs,
+    idle_in_transaction_session_timeout: patienceMs,
+    // PostgreSQL's JIT spends over 100 ms on compiling route checks that then run in 3.
+    options: '-c jit=off',
   });
+  // An error event with no listener ends the process.
+  pool.on('error', outage.note);
+  pool.on('connect', (client) => client.on('error', outage.note));
 
-  async function withClient(work) {
-    const client = await pool.connect();
+  const runOn = (target) => (text, values) =>
+    target.query({ text, values, rowMode: 'array' }).catch(outage.rethrow);
+
+  async function tx(work) {
+    const client = await pool.connect().catch(outage.rethrow);
+    const run = runOn(client);
+    let damage;
     try {
-      return await work(client);
+      await run('BEGIN');
+      const result = await work(createHandle(run));
+      await run('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch((failure) => (damage = failure));
+      throw error;
     } finally {
-      client.release();
+      client.release(damage);
     }
   }
 
-  const tx = (work) =>
-    withClient(async (client) => {
-      await client.query('BEGIN');
-      try {
-        const result = await work(createHandle(runOn(client)));
-        await client.query('COMMIT');
-        return result;
-      } catch (error) {
-        await client.query('ROLLBACK').catch(reportLoss);
-        throw error;
-      }
-    });
+  return { handle: createHandle(runOn(pool), tx), close: () => pool.end() };
+}
 
-  let listener;
-  let isClosed = false;
+/** A PostgreSQL server. Connections that it drops are replaced, the listening one too. */
+export async function openPostgres(connectionString, log) {
+  const outage = watchForOutage(log);
+  const settings = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+  };
 
-  async function listen(channel, { onPayload, onGap }) {
-    listener = new pg.Client(settings);
-    listener.on('error', reportLoss);
-    listener.on('notification', ({ payload }) => onPayload(payload));
-    listener.once('end', () => {
-      const again = () => isClosed || listen(channel, { onPayload, onGap }).then(onGap, reportLoss);
-      setTimeout(again, RELISTEN_AFTER_MS).unref();
+  /** Lends a connection of its own, on which a statement may take any time. */
+  async function withClient(work) {
+    const client = new pg.Client(settings).on('error', outage.note);
+    await client.connect().catch((error) => {
+      throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${error.message || error.code}`);
     });
-    await listener.connect();
-    await listener.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+    return work(client).finally(() => client.end());
   }
 
+  await withClient((client) => client.query('SELECT 1'));
+  const [ordinary, urgent] = [ORDINARY, URGENT].map((limits) => openPool(settings, limits, outage));
+  const closers = [ordinary.close, urgent.close];
+
   return {
-    ...createHandle(runOn(pool), tx),
+    ...ordinary.handle,
+    urgent: urgent.handle,
     withClient,
-    listen,
-    async close() {
-      isClosed = true;
-      await Promise.all([listener?.end(), pool.end()]);
+    async listen(channel, listeners) {
+      const impatient = { ...settings, query_timeout: URGENT.patienceMs };
+      closers.push(await keepListening(impatient, channel, { ...listeners, onError: outage.note }));
     },
+    close: () => Promise.all(closers.map((close) => close())),
   };
 }

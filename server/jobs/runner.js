@@ -1,15 +1,37 @@
-import { deleteJob, leaseDueJobs, postponeJob, takeTurn } from '../repositories/jobs.js';
+import { urgently } from '../lib/context.js';
+import { logFailure } from '../lib/log.js';
+import { deleteJob, leaseDueJob, postponeJob, takeTurn } from '../repositories/jobs.js';
 import { JOB_ADDED } from '../services/jobQueue.js';
 
 const POLL_MS = 1000;
-const LEASE_MS = 45_000;
-const LONGEST_RETRY_MS = 30_000;
+const LEASE_MS = 10_000;
+const RENEW_EVERY_MS = 3000;
+const LONGEST_RETRY_MS = 10_000;
 
 const retryDelayMs = (attempt) => Math.min(LONGEST_RETRY_MS, 1000 * 2 ** attempt);
 
+// The lease is short, so that a dead server's alert is soon taken over, and renewed, so that a slow one is not.
+async function runLeased(ctx, { kind, run }, { id, payload, attempt }) {
+  const { db, clock, log } = ctx;
+  const postpone = (ms) => postponeJob(db, id, clock.iso(ms));
+  const renewal = setInterval(
+    () => postpone(LEASE_MS).catch((err) => logFailure(log, { err, kind }, 'A lease could not be renewed')),
+    RENEW_EVERY_MS,
+  );
+  try {
+    await run(ctx, payload, attempt);
+    await deleteJob(db, id);
+  } catch (err) {
+    log.warn({ err, kind, attempt }, 'A job failed and will be retried');
+    await postpone(retryDelayMs(attempt));
+  } finally {
+    clearInterval(renewal);
+  }
+}
+
 /**
- * Runs background work. A kind is `{kind, run(ctx, payload, attempt), concurrency?}` for queued jobs, which
- * are retried until `run` stops throwing, or `{kind, everyMs, run(ctx)}` for recurring ones.
+ * Runs background work. A kind is `{kind, run(ctx, payload, attempt), concurrency?, isUrgent?}` for queued
+ * jobs, which are retried until `run` stops throwing, or `{kind, everyMs, run(ctx)}` for recurring ones.
  * Each kind has its own slots, so a long sweep never holds back a notice.
  */
 export function startJobRunner(ctx, kinds) {
@@ -22,23 +44,13 @@ export function startJobRunner(ctx, kinds) {
   }
 
   async function runQueued(definition) {
-    const { kind, run } = definition;
+    const { kind, isUrgent } = definition;
+    const own = isUrgent ? urgently(ctx) : ctx;
     while (!isStopped) {
-      const [job] = await leaseDueJobs(db, {
-        kind,
-        now: clock.iso(),
-        leaseEnd: clock.iso(LEASE_MS),
-        limit: 1,
-      });
+      const job = await leaseDueJob(own.db, { kind, now: clock.iso(), leaseEnd: clock.iso(LEASE_MS) });
       if (!job) return;
       wake(definition);
-      try {
-        await run(ctx, job.payload, job.attempt);
-        await deleteJob(db, job.id);
-      } catch (err) {
-        log.warn({ err, kind, attempt: job.attempt }, 'A job failed and will be retried');
-        await postponeJob(db, job.id, clock.iso(retryDelayMs(job.attempt)));
-      }
+      await runLeased(own, definition, job);
     }
   }
 
@@ -46,7 +58,7 @@ export function startJobRunner(ctx, kinds) {
     const busy = slots.get(definition);
     if (isStopped || busy.size >= (definition.concurrency ?? 1)) return;
     const work = (definition.everyMs ? runRecurring(definition) : runQueued(definition))
-      .catch((err) => log.error({ err, kind: definition.kind }, 'Background work failed'))
+      .catch((err) => logFailure(log, { err, kind: definition.kind }, 'Background work failed'))
       .finally(() => busy.delete(work));
     busy.add(work);
   }

@@ -11,7 +11,8 @@ export function createBatcher(run, largestBatch) {
       const batch = waiting.splice(0, largestBatch);
       await run(batch.map(({ item }) => item)).then(
         (results) => batch.forEach(({ resolve }, index) => resolve(results[index])),
-        (error) => batch.forEach(({ reject }) => reject(error)),
+        // The rest fail too, or they would pile up while each batch in turn waits for a silent database.
+        (error) => [...batch, ...waiting.splice(0)].forEach(({ reject }) => reject(error)),
       );
     }
     isRunning = false;

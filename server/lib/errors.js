@@ -3,6 +3,13 @@ import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 /** A fault that the operator can mend. The command line prints its message without a stack. */
 export class OperatorError extends Error {}
 
+/** The database is out of reach or overloaded. The call may or may not have taken effect. */
+export class Unavailable extends ApiError {
+  constructor() {
+    super(503, 'unavailable', 'The server cannot answer just now; try again shortly', { retryAfterSec: 2 });
+  }
+}
+
 /** Also the answer for a record the caller may not see, so that its existence stays unknown. */
 export const notFound = (what) => new ApiError(404, 'not_found', `No such ${what}`);
 

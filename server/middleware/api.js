@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { listProblems } from '@cyclist-safety/shared/schemas/problems';
 import express from 'express';
+import { urgently } from '../lib/context.js';
 import { invalidInput, unauthorized } from '../lib/errors.js';
 import { spendOrRefuse } from '../lib/rateLimit.js';
 import { authenticate, readAccessToken } from '../services/sessions.js';
@@ -32,8 +33,9 @@ function languageOf(req, user) {
 }
 
 /** Mounts each handler behind the access rule, rate limit and schemas that the contract gives it. */
-export function mountApi(app, ctx, handlers) {
-  for (const { endpoint, run, checksSession, parseBody, writeReply } of handlers) {
+export function mountApi(app, root, handlers) {
+  for (const { endpoint, run, isUrgent, checksSession, parseBody, writeReply } of handlers) {
+    const ctx = isUrgent ? urgently(root) : root;
     // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
     const reading = { limit: endpoint.bodyLimitBytes, type: () => true };
     const readBody = promisify(parseBody ? express.raw(reading) : express.json(reading));

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 export const CHANNEL = 'cyclist_safety';
 
-/** Announced when the bus is back after an outage: messages may have been missed, so read afresh. */
+/** Announced when the bus is lost and when it is back: messages may be missed, so read afresh. */
 export const BUS_GAP = 'gap';
 
 /** Tells every server, once the surrounding transaction commits. PostgreSQL allows 8,000 bytes. */

@@ -1,12 +1,13 @@
 import { PUSH_UNAUTHORIZED } from '@cyclist-safety/shared/constants/sos';
 import { pushMessage } from '@cyclist-safety/shared/schemas/sos';
+import { urgently } from '../lib/context.js';
 import { pushGateway } from '../services/pushGateway.js';
 import { authenticate } from '../services/sessions.js';
 import { readSos } from '../services/sos.js';
 import { listAlerts } from '../services/sosAlerts.js';
+import { closeOnFailure, createSocketQueue, sendJson } from './delivery.js';
 
 const GREETING_TIMEOUT_MS = 10_000;
-const INTERNAL_ERROR = 1011;
 
 function tokenIn(greeting) {
   try {
@@ -18,21 +19,21 @@ function tokenIn(greeting) {
 
 async function serve(ctx, socket, accessToken, fail) {
   // Checked for every message, so that a socket learns nothing after its sign-out.
-  async function push({ type, id }) {
+  async function push(ctx, { type, id }) {
     const user = await authenticate(ctx, accessToken);
     const news =
       type === 'sos' ? { event: await readSos(ctx, user, id) } : { alerts: await listAlerts(ctx, user) };
-    socket.send(JSON.stringify(pushMessage.parse({ type, ...news })));
+    sendJson(socket, pushMessage.parse({ type, ...news }));
   }
 
-  // Each message is the whole present state, so an earlier read must not overtake a later one.
-  let sending = Promise.resolve();
-  const pushInTurn = (change) => (sending = sending.then(() => push(change)).catch(fail));
+  const queue = createSocketQueue(socket, fail);
+  const onChange = (change) => queue(() => push(urgently(ctx), change), `${change.type}:${change.id}`);
 
   const user = await authenticate(ctx, accessToken);
   if (socket.readyState !== socket.OPEN) return;
-  socket.once('close', pushGateway.register(ctx, user.id, pushInTurn));
-  pushInTurn({ type: 'alerts' });
+  socket.once('close', pushGateway.register(ctx, user.id, onChange));
+  // Not urgent, because after a restart every app asks at once.
+  queue(() => push(ctx, { type: 'alerts' }));
 }
 
 /** An app's line for SOS news. The token comes as the first message, which keeps it out of proxies' logs. */
@@ -40,9 +41,8 @@ export const pushSocket = {
   path: /^\/push$/,
   open(ctx, socket) {
     function fail(err) {
-      if (err.status === 401) return socket.close(PUSH_UNAUTHORIZED);
-      ctx.log.error({ err }, 'SOS news could not be pushed');
-      socket.close(INTERNAL_ERROR);
+      if (err.status === 401) socket.close(PUSH_UNAUTHORIZED);
+      else closeOnFailure(ctx, socket, err);
     }
     const patience = setTimeout(() => socket.terminate(), GREETING_TIMEOUT_MS);
     socket.once('close', () => clearTimeout(patience));

@@ -1,10 +1,11 @@
 import { WebSocketServer } from 'ws';
 import { BUS_GAP } from './bus.js';
+import { closeOnFailure } from './delivery.js';
 import { socketRoutes } from './socketRoutes.js';
 
 const MAX_MESSAGE_BYTES = 4096;
 const HEARTBEAT_MS = 30_000;
-const [INTERNAL_ERROR, SERVICE_RESTART] = [1011, 1012];
+const SERVICE_RESTART = 1012;
 
 /** Serves `socketRoutes` on an HTTP server and drops peers that stop answering. Returns its `close`. */
 export function serveSockets(ctx, httpServer) {
@@ -21,13 +22,12 @@ export function serveSockets(ctx, httpServer) {
       try {
         await route.open(ctx, socket, route.path.exec(path).groups);
       } catch (err) {
-        ctx.log.error({ err }, 'A socket could not be served');
-        socket.close(INTERNAL_ERROR);
+        closeOnFailure(ctx, socket, err);
       }
     });
   });
 
-  // Clients read the current state when they reconnect, which covers whatever the bus missed.
+  // An open socket with no news would blame the rider for our silence. Clients read afresh as they reconnect.
   ctx.bus.subscribe(BUS_GAP, () => sockets.clients.forEach((socket) => socket.close(SERVICE_RESTART)));
 
   const heartbeat = setInterval(() => {

@@ -5,15 +5,15 @@ export const insertJob = (db, { kind, payload, runAt }) =>
     runAt,
   ]);
 
-/** Takes due jobs by moving them to `leaseEnd`, when they come due again if this server has died. */
-export const leaseDueJobs = (db, { kind, now, leaseEnd, limit }) =>
-  db.query(
+/** Takes the next due job by moving it to `leaseEnd`, when it comes due again if this server has died. */
+export const leaseDueJob = (db, { kind, now, leaseEnd }) =>
+  db.one(
     `WITH due AS (
-       SELECT id FROM jobs WHERE kind = $1 AND run_at <= $2 ORDER BY run_at, id LIMIT $4 FOR UPDATE SKIP LOCKED
+       SELECT id FROM jobs WHERE kind = $1 AND run_at <= $2 ORDER BY run_at, id LIMIT 1 FOR UPDATE SKIP LOCKED
      )
      UPDATE jobs SET run_at = $3, attempt = attempt + 1 FROM due WHERE jobs.id = due.id
      RETURNING jobs.id, payload, attempt`,
-    [kind, now, leaseEnd, limit],
+    [kind, now, leaseEnd],
   );
 
 export const countDueJobs = async (db, now) =>

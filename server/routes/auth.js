@@ -8,6 +8,7 @@ const { auth } = contract;
 export const authHandlers = [
   handle(auth.requestCode, (ctx, { body, language }) => sendCode(ctx, body, language)),
   handle(auth.verifyCode, (ctx, { body, language }) => signInWithCode(ctx, body, language)),
-  handle(auth.refresh, (ctx, { body }) => refreshSession(ctx, body)),
+  // An SOS may be waiting for a new token.
+  handle(auth.refresh, (ctx, { body }) => refreshSession(ctx, body), { isUrgent: true }),
   handle(auth.signOut, (ctx, { body }) => closeSession(ctx, body.refreshToken)),
 ];

@@ -23,7 +23,7 @@ const LARGEST_BATCH = 500;
 const iso = (time) => new Date(time).toISOString();
 
 const positionWriter = perServer(({ db, clock }) =>
-  createBatcher((positions) => storePositions(db, positions, clock.iso()), LARGEST_BATCH),
+  createBatcher((positions) => storePositions(db.urgent, positions, clock.iso()), LARGEST_BATCH),
 );
 
 async function openShare({ db, clock }, userId, id) {

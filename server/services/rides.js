@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { dateRide } from '@cyclist-safety/shared/calc/ride';
 import { nearestPlace } from '../geo/places.js';
-import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
 import { readTimeCursor, toPage } from '../lib/paging.js';
+import { inTurn } from '../lib/turns.js';
 import { deleteRide, findDeletedRide, findRide, findRides, findTrack } from '../repositories/rides.js';
 import { workOnTrack } from '../tracks/trackWork.js';
 import { insertWithCopies, withCoRiders } from './coRiders.js';
@@ -23,7 +23,7 @@ async function describeRide(ctx, user, input) {
 
 export async function saveRide(ctx, user, input) {
   const ride = await describeRide(ctx, user, input);
-  return inTransaction(ctx, async (ctx) => {
+  return inTurn(ctx, `rides:${user.id}`, async (ctx) => {
     const riderIds = await insertWithCopies(ctx, user, ride);
     // Only after the insert, which waits for a deletion that is under way.
     const deleted = await findDeletedRide(ctx.db, ride.id);
@@ -48,7 +48,7 @@ export async function readRide(ctx, user, rideId, withTrack) {
 }
 
 export const removeRide = (ctx, user, rideId) =>
-  inTransaction(ctx, async (ctx) => {
+  inTurn(ctx, `rides:${user.id}`, async (ctx) => {
     if (!(await deleteRide(ctx.db, user.id, rideId))) throw notFound('ride');
     await recountRides(ctx, [user.id]);
   });

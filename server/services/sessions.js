@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import jwt from 'jsonwebtoken';
-import { inTransaction } from '../lib/context.js';
 import { unauthorized } from '../lib/errors.js';
+import { inTurn } from '../lib/turns.js';
 import {
   deleteSession,
   findSessionUser,
@@ -70,7 +70,7 @@ const mayHaveLostReply = (ctx, session, generation) =>
 /** Rotates the refresh token. Use of a spent one means it was copied, and ends the session. */
 export async function refreshSession(ctx, { refreshToken, couldNotStore }) {
   const { sessionId, generation } = readToken(ctx, refreshToken, 'refresh');
-  const current = await inTransaction(ctx, async (ctx) => {
+  const current = await inTurn(ctx, `session:${sessionId}`, async (ctx) => {
     const session = await lockSession(ctx.db, sessionId, ctx.clock.iso());
     if (!session) return null;
     if (generation === session.generation) return rotateSession(ctx.db, { id: sessionId, ...renewal(ctx) });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isPrecise } from '@cyclist-safety/shared/calc/fix';
 import { gradePosition } from '@cyclist-safety/shared/calc/sosPosition';
 import { z } from 'zod';
-import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
 import { readCursor, toPage } from '../lib/paging.js';
+import { inTurn } from '../lib/turns.js';
 import {
   findSos,
   findSosPage,
@@ -46,7 +46,7 @@ export async function listSos(ctx, user, { cursor, limit }) {
 }
 
 async function change(ctx, user, id, work) {
-  await inTransaction(ctx, async (ctx) => {
+  await inTurn(ctx, `sos:${user.id}`, async (ctx) => {
     await lockRiderSos(ctx.db, user.id);
     await work(ctx);
   });

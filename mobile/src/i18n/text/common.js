@@ -34,6 +34,7 @@ export const id = {
   error: {
     unknown: 'Terjadi kesalahan. Coba lagi.',
     unreachable: 'Server tidak bisa dihubungi. Periksa sinyal dan kuota Anda.',
+    unavailable: 'Server sedang tidak bisa melayani. Coba lagi sebentar lagi.',
     internal: 'Server sedang bermasalah. Coba lagi sebentar lagi.',
     unauthorized: 'Sesi Anda berakhir. Silakan masuk lagi.',
     forbidden: 'Hanya admin yang bisa melakukan ini.',
@@ -92,6 +93,7 @@ export const en = {
   error: {
     unknown: 'Something went wrong. Try again.',
     unreachable: 'The server could not be reached. Check your signal and data quota.',
+    unavailable: 'The server cannot answer just now. Try again shortly.',
     internal: 'The server is having trouble. Try again shortly.',
     unauthorized: 'Your sign-in has expired. Please sign in again.',
     forbidden: 'Only an admin can do this.',
