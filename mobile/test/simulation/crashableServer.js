@@ -64,7 +64,8 @@ export async function openCrashableServer() {
       onClose: (cleanUp) => cleanUps.push(cleanUp),
     };
     ctx.root = ctx;
-    app = createApp(ctx);
+    ctx.db.urgent = ctx.db;
+    app = createApp(ctx, []);
   }
 
   async function hasCrashed() {

@@ -3,7 +3,7 @@ export const id = {
     title: 'Siap gowes?',
     ready: 'Siap gowes',
     readyHint: 'Jika Anda berhenti dan tidak merespons saat merekam, {{name}} dikirimi SMS.',
-    inSettings: 'Izinkan lewat pengaturan ponsel atau peramban Anda.',
+    inSettings: 'Izinkan lewat pengaturan ponsel atau browser Anda.',
     expired: { title: 'Sesi berakhir', remedy: 'Masuk lagi agar SOS sampai ke server.' },
     noContact: { title: 'Belum ada kontak darurat', remedy: 'Tambahkan orang yang perlu dikabari.' },
     contactUnsent: { title: 'Kontak belum sampai ke server', remedy: 'Cari sinyal sebelum berangkat.' },

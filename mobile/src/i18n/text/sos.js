@@ -79,7 +79,7 @@ export const id = {
     button: 'Ia menekan tombol SOS.',
     inactivity: 'Ia berhenti bergerak saat bersepeda dan tidak merespons.',
     whatToDo: 'Telepon sekarang. Jika tak dijawab, hubungi 110.',
-    safe: 'Ia sudah mengakhiri SOS-nya.',
+    safe: 'Ia sudah mengakhiri SOS.',
     when: '{{time}} · {{age}} lalu',
     openMap: 'Buka di Yandex Maps',
     gone: 'Peringatan ini sudah lebih dari seminggu, atau digantikan yang lebih baru.',
