@@ -1,22 +1,29 @@
 import { pathLengthM } from '@cyclist-safety/shared/calc/geo';
 import { toKm } from '@cyclist-safety/shared/briefing/units';
-import { corridorBoxes, hazardsOnRoute } from '@cyclist-safety/shared/calc/hazardsOnRoute';
+import { corridorBoxes, hazardsOnRoute, passesOf } from '@cyclist-safety/shared/calc/hazardsOnRoute';
 import { nearestPlace } from '../geo/places.js';
 import { findDangersIn } from '../repositories/hazards.js';
 
-const toWarning = ({ hazard, atM, untilM, lat, lng }, passedM) => ({
-  code: 'hazard',
-  hazardId: hazard.id,
-  type: hazard.type,
-  // A long zone is named for where the route meets it.
-  place: (hazard.geometry.type !== 'Point' && nearestPlace({ lat, lng })?.name) || hazard.place,
-  atKm: toKm(passedM + atM),
-  untilKm: toKm(passedM + untilM),
-  lat,
-  lng,
-  geometry: hazard.geometry,
-  approvedAt: hazard.reviewedAt,
-});
+function toWarning(meeting, passedM) {
+  const { hazard, lat, lng } = meeting;
+  const [firstPass, ...laterPasses] = passesOf(meeting).map(({ atM, untilM }) => ({
+    atKm: toKm(passedM + atM),
+    untilKm: toKm(passedM + untilM),
+  }));
+  return {
+    code: 'hazard',
+    hazardId: hazard.id,
+    type: hazard.type,
+    // A long zone is named for where the route meets it.
+    place: (hazard.geometry.type !== 'Point' && nearestPlace({ lat, lng })?.name) || hazard.place,
+    ...firstPass,
+    laterPasses,
+    lat,
+    lng,
+    geometry: hazard.geometry,
+    approvedAt: hazard.reviewedAt,
+  };
+}
 
 /** The warnings of a line in pieces. Their kilometres leave out what lies between the pieces. */
 export async function hazardsAlongPieces(ctx, pieces) {

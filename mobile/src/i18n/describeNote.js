@@ -7,6 +7,18 @@ const MOST_KMS_LISTED = 4;
 export const formatKm = (km, language = i18n.language) =>
   formatFor(language).number(km, Number.isInteger(km) ? 0 : 1);
 
+/** Places `{atKm, isDark?}` as a phrase such as "km 2, km 5 and km 9". */
+export function listKms(places, language = i18n.language) {
+  const t = i18n.getFixedT(language);
+  const wordsFor = ({ atKm, isDark }) =>
+    t(isDark ? 'briefing.darkKm' : 'briefing.km', { km: formatKm(atKm, language) });
+  const words = [...new Set(places.map(wordsFor))];
+  const count = words.length - MOST_KMS_LISTED;
+  if (count > 0) return t('briefing.andMore', { list: words.slice(0, MOST_KMS_LISTED).join(', '), count });
+  const last = words.pop();
+  return words.length ? t('briefing.and', { list: words.join(', '), last }) : last;
+}
+
 function variantOf(note) {
   if (note.isWholeRide) return 'wholeRide';
   if (note.road) return 'named';
@@ -23,12 +35,11 @@ export function describeNote(note, regionCode, language = i18n.language) {
     if (name.endsWith('Km')) values[name] = formatKm(value, language);
     if (name.endsWith('At')) values[name] = format.time(value, zoneOfRegion(regionCode));
   }
-  if (note.kms) {
-    const places = [...new Set(note.kms)].map((km) => t('briefing.km', { km: formatKm(km, language) }));
-    const list = places.slice(0, MOST_KMS_LISTED).join(', ');
-    const count = places.length - MOST_KMS_LISTED;
-    values.kms = count > 0 ? t('briefing.andMore', { list, count }) : list;
-  }
+  if (note.kms)
+    values.kms = listKms(
+      note.kms.map((atKm) => ({ atKm })),
+      language,
+    );
   if (note.type) values.hazard = t(`note.type.${note.type}`);
   if (note.minutes) values.duration = format.duration(note.minutes * 60);
 

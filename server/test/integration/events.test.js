@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
+import { encodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { HOUR_MS, MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { expect, test } from 'vitest';
 import { approvedEvent, eventBody, nextSundayAt } from '../support/events.js';
@@ -98,6 +99,14 @@ test('approving and retiring hazards changes the briefing at once, and members s
 
   await rider.delete(`/events/${id}/membership`);
   expect(await read(rider)).toMatchObject({ isMember: false, memberCount: 1 });
+});
+
+test('an out-and-back route gets one warning for a pothole, with both its passes', async () => {
+  const start = { lat: -7.8, lng: 110.37 };
+  await approvedHazard(admin, offsetPoint(start, 0, 2000));
+  const routePolyline = encodePolyline([start, offsetPoint(start, 0, 5000), start]);
+  const { body } = await organiser.post('/events/briefing', eventBody({ routePolyline }));
+  expect(body.warnings).toMatchObject([{ code: 'hazard', atKm: 2, laterPasses: [{ atKm: 8 }] }]);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { everyPass } from '@cyclist-safety/shared/briefing/passes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatKm } from '../../i18n/describeNote.js';
@@ -38,11 +39,11 @@ function Section({ fromKm, toKm, waypoints, onSelect }) {
   );
 }
 
-/** The route laid straight: a tick for each hazard, their counts above, checkpoints below, darkness in black. */
+/** The route laid straight: a tick at each pass of a hazard, counts above, checkpoints below, darkness black. */
 export function DistanceStrip({ waypoints, darkSpells, onSelect }) {
   const { t } = useTranslation();
   const lengthKm = waypoints.at(-1).atKm;
-  const between = waypoints.slice(1, -1);
+  const between = everyPass(waypoints.slice(1, -1));
   const percent = (km) => `${(100 * km) / lengthKm}%`;
   const sectionOf = ({ atKm }) => Math.min(SECTION_COUNT - 1, Math.floor((atKm / lengthKm) * SECTION_COUNT));
   const edgeKm = (index) => (lengthKm * index) / SECTION_COUNT;
@@ -56,14 +57,14 @@ export function DistanceStrip({ waypoints, darkSpells, onSelect }) {
             style={[styles.darkness, { left: percent(atKm), width: percent(untilKm - atKm) }]}
           />
         ))}
-        {between.map((waypoint) =>
+        {between.map((waypoint, index) =>
           waypoint.kind === 'hazard' ? (
             <View
-              key={waypoint.id}
+              key={index}
               style={[styles.tick, { left: percent(waypoint.atKm), backgroundColor: pinOf(waypoint).color }]}
             />
           ) : (
-            <View key={waypoint.id} style={[styles.checkpoint, { left: percent(waypoint.atKm) }]}>
+            <View key={index} style={[styles.checkpoint, { left: percent(waypoint.atKm) }]}>
               <PinIcon pin={pinOf(waypoint)} size={PIN_SIZE} boxPx={30} />
             </View>
           ),

@@ -3,7 +3,7 @@ import { ETIQUETTE_RULES } from '@cyclist-safety/shared/briefing/etiquetteRules'
 import { WARNING_RULES } from '@cyclist-safety/shared/briefing/warningRules';
 import { TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
 import { expect, test } from 'vitest';
-import { describeNote } from '../../i18n/describeNote.js';
+import { describeNote, listKms } from '../../i18n/describeNote.js';
 import { densestStretch, withFewHazards } from './digest.js';
 
 const hazard = (atKm, more) => ({
@@ -15,6 +15,7 @@ const hazard = (atKm, more) => ({
   lng: 115.2,
   atKm,
   untilKm: atKm,
+  laterPasses: [],
   ...more,
 });
 
@@ -36,6 +37,12 @@ test('a shortened list keeps checkpoints, the gravest hazards and every new one,
     hazard(5, { severity: 'danger' }),
   ];
   expect(withFewHazards(waypoints, 1).map(({ atKm }) => atKm)).toEqual([2, 3, 5]);
+});
+
+test('kilometres are listed as a phrase, so that decimal commas cannot run together', () => {
+  const phrase = (...input) => listKms(...input).replaceAll('\u00a0', ' ');
+  expect(phrase([{ atKm: 1.9 }, { atKm: 1.9 }], 'en')).toBe('km 1.9');
+  expect(phrase([{ atKm: 1.9 }, { atKm: 7, isDark: true }], 'id')).toBe('km 1,9 dan km 7 saat gelap');
 });
 
 test.each(['id', 'en'])('every rule is worded in %s with all its values', (language) => {

@@ -1,7 +1,7 @@
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { HAZARD_LOOKS } from '@cyclist-safety/shared/map/hazardOverlays';
 import { formatFor } from '@cyclist-safety/shared/text/format';
-import { describeNote, formatKm } from '../../i18n/describeNote.js';
+import { describeNote, formatKm, listKms } from '../../i18n/describeNote.js';
 import { i18n } from '../../i18n/index.js';
 import { colors } from '../../theme/index.js';
 
@@ -13,14 +13,19 @@ export function pinOf({ kind, type, number }) {
 }
 
 export function describeWaypoint(waypoint, regionCode) {
-  const { kind, name, number, atKm, arrivesAt, isDark } = waypoint;
+  const { kind, name, number, atKm, arrivesAt, isDark, laterPasses } = waypoint;
   const time = formatFor(i18n.language).time(arrivesAt, zoneOfRegion(regionCode));
   const join = (...parts) => parts.filter(Boolean).join(' · ');
+  const when = join(
+    i18n.t('briefing.km', { km: formatKm(atKm) }),
+    time,
+    isDark && i18n.t('briefing.inTheDark'),
+  );
   return {
     title:
       kind === 'hazard'
         ? describeNote(waypoint, regionCode).title
         : join(i18n.t(`briefing.${kind}`, { number }), name),
-    hint: join(i18n.t('briefing.km', { km: formatKm(atKm) }), time, isDark && i18n.t('briefing.inTheDark')),
+    hint: laterPasses?.length ? `${when}\n${i18n.t('briefing.again', { kms: listKms(laterPasses) })}` : when,
   };
 }

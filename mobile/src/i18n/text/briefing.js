@@ -5,14 +5,16 @@ export const id = {
     etiquette: 'Etika gowes bareng',
     noHazards: 'Tidak ada laporan bahaya',
     stayAlert: 'Tidak semua bahaya sudah dilaporkan, jadi tetap waspada.',
-    firstAt: 'Mulai km\u00a0{{km}}.',
+    firstAt: 'Waspada mulai km\u00a0{{km}}.',
     hazards: '{{count}} bahaya dilaporkan di rute',
     count: { accident_prone: '{{count}} titik rawan kecelakaan', pothole: '{{count}} jalan berlubang' },
     densest: 'Terpadat di km\u00a0{{fromKm}} sampai {{toKm}}: {{count}} titik.',
-    pace: 'Perkiraan waktu memakai {{pace}} km/jam dan berhenti {{stop}} menit di tiap pos.',
+    pace: 'Waktu diperkirakan dengan kecepatan {{pace}} km/jam dan istirahat {{stop}} menit di tiap pos.',
     section: 'Km {{fromKm}} sampai {{toKm}}: {{hazards}} bahaya, {{stops}} pos',
     map: 'Peta rute',
     km: 'km\u00a0{{km}}',
+    darkKm: 'km\u00a0{{km}} saat gelap',
+    again: 'Dilewati lagi di {{kms}}',
     start: 'Start',
     finish: 'Finis',
     checkpoint: 'Pos {{number}}',
@@ -24,6 +26,7 @@ export const id = {
     newCount: '{{count}} peringatan baru.',
     clearedCount: '{{count}} bahaya sudah tidak ada.',
     showAll: 'Tampilkan {{count}} bahaya lainnya',
+    and: '{{list}} dan {{last}}',
     andMore: '{{list}}, dan {{count}} lainnya',
     lesson: 'Baca materinya',
     severity: { danger: 'Bahaya', caution: 'Hati-hati', advice: 'Saran' },
@@ -42,20 +45,20 @@ export const id = {
     },
     dark_finish: {
       title: 'Gelap sebelum finis',
-      body: 'Matahari terbenam pukul {{sunsetAt}}, sekitar km\u00a0{{atKm}}, sedangkan finis sekitar {{finishAt}}. Bawa lampu.',
+      body: 'Matahari terbenam pukul {{sunsetAt}}, sekitar km\u00a0{{atKm}}, sedangkan finis sekitar pukul {{finishAt}}. Bawa lampu dan atribut reflektif.',
     },
     checkpoint_in_hazard: {
       title: 'Pos “{{checkpoint}}” ada di zona bahaya',
-      body: '{{hazard}} di km\u00a0{{atKm}}. Berhenti jauh dari badan jalan, atau berkumpul sedikit lebih jauh.',
+      body: '{{hazard}} di km\u00a0{{atKm}}. Menepilah sampai keluar dari badan jalan, atau berkumpul setelah melewatinya.',
     },
     main_road: {
-      title: '{{lengthKm}} km di jalan raya',
+      title: '{{lengthKm}} km di jalan utama',
       title_named: '{{lengthKm}} km di {{road}}',
       body: 'Jalan besar dari km\u00a0{{atKm}} sampai {{untilKm}}. Jangan mendahului truk dan bus dari kiri atau berlama-lama di sisinya.',
     },
     rush_hour: {
       title: 'Jam sibuk hari kerja',
-      body: 'Lalu lintas padat pukul {{fromAt}} sampai {{untilAt}}, km\u00a0{{atKm}} sampai {{untilKm}}. Tetap di kiri dan patuhi lampu merah.',
+      body: 'Lalu lintas biasanya padat dari km\u00a0{{atKm}} ({{fromAt}}) sampai km\u00a0{{untilKm}} ({{untilAt}}). Tetap di kiri dan patuhi lampu merah.',
     },
     midday_heat: {
       title: '{{duration}} di bawah terik siang',
@@ -74,7 +77,10 @@ export const id = {
       title: 'Minum dan berkumpul kembali',
       body: 'Jaraknya {{lengthKm}} km. Bawa dua botol, minum sebelum haus, dan tunggu semua peserta di tiap perhentian.',
     },
-    single_file: { title: 'Satu baris di titik rawan', body: 'Bentuk satu baris sebelum {{kms}}.' },
+    single_file: {
+      title: 'Satu baris di titik rawan',
+      body: 'Bentuk satu baris sebelum {{kms}}. Pertahankan sampai semua peserta lewat.',
+    },
     call_out_potholes: {
       title: 'Teriakkan “lubang!”',
       body: 'Tunjuk dan teriakkan tiap lubang, lalu teruskan ke belakang. Yang sudah dilaporkan: {{kms}}.',
@@ -93,10 +99,10 @@ export const id = {
       body: 'Rentangkan lengan setinggi bahu sebelum berbelok. Angkat satu tangan di atas kepala sebelum berhenti.',
     },
     last_rider: {
-      title: 'Tunjuk penyapu di belakang',
-      body: 'Ia hafal rute dan punya nomor pemimpin rombongan. Tunggu di tiap belokan, dan hitung peserta di {{kms}}.',
+      title: 'Tunjuk sweeper di belakang',
+      body: 'Pilih yang hafal rute dan punya nomor ponsel pemimpin rombongan. Saling tunggu di tiap belokan. Hitung peserta di {{kms}}.',
       body_none:
-        'Ia hafal rute dan punya nomor pemimpin rombongan. Tunggu di tiap belokan, dan hitung peserta saat berhenti.',
+        'Pilih yang hafal rute dan punya nomor ponsel pemimpin rombongan. Saling tunggu di tiap belokan. Hitung peserta saat berhenti.',
     },
     type: { accident_prone: 'Titik rawan kecelakaan', pothole: 'Jalan berlubang' },
   },
@@ -124,6 +130,8 @@ export const en = {
     section: 'Km {{fromKm}} to {{toKm}}. Hazards: {{hazards}}. Checkpoints: {{stops}}',
     map: 'Map of the route',
     km: 'km\u00a0{{km}}',
+    darkKm: 'km\u00a0{{km}} in the dark',
+    again: 'Again at {{kms}}',
     start: 'Start',
     finish: 'Finish',
     checkpoint: 'Checkpoint {{number}}',
@@ -138,6 +146,7 @@ export const en = {
     clearedCount_other: '{{count}} hazards have gone.',
     showAll_one: 'Show one more hazard',
     showAll_other: 'Show {{count}} more hazards',
+    and: '{{list}} and {{last}}',
     andMore: '{{list}} and {{count}} more',
     lesson: 'Read the lesson',
     severity: { danger: 'Danger', caution: 'Caution', advice: 'Advice' },
@@ -155,11 +164,11 @@ export const en = {
     },
     dark_finish: {
       title: 'Dark before the finish',
-      body: 'The sun sets at {{sunsetAt}}, around km\u00a0{{atKm}}, and you finish at about {{finishAt}}. Bring lights.',
+      body: 'The sun sets at {{sunsetAt}}, around km\u00a0{{atKm}}, and you finish at about {{finishAt}}. Bring lights and something reflective.',
     },
     checkpoint_in_hazard: {
       title: '“{{checkpoint}}” lies in a hazard zone',
-      body: '{{hazard}} at km\u00a0{{atKm}}. Stop well off the road, or regroup a little further on.',
+      body: '{{hazard}} at km\u00a0{{atKm}}. Stop well off the road, or regroup once you are past it.',
     },
     main_road: {
       title: '{{lengthKm}} km on a main road',
@@ -168,7 +177,7 @@ export const en = {
     },
     rush_hour: {
       title: 'Weekday rush hour',
-      body: 'Heavy traffic from {{fromAt}} to {{untilAt}}, km\u00a0{{atKm}} to {{untilKm}}. Keep left and stop at red lights.',
+      body: 'Expect heavy traffic from km\u00a0{{atKm}} ({{fromAt}}) to km\u00a0{{untilKm}} ({{untilAt}}). Keep left and stop at red lights.',
     },
     midday_heat: {
       title: '{{duration}} in the midday heat',
@@ -187,7 +196,10 @@ export const en = {
       title: 'Drink and regroup',
       body: 'This is {{lengthKm}} km. Carry two bottles, drink before you are thirsty, and wait for everyone at each stop.',
     },
-    single_file: { title: 'Single file through accident-prone spots', body: 'Form one line before {{kms}}.' },
+    single_file: {
+      title: 'Single file through accident-prone spots',
+      body: 'Form one line before {{kms}}. Hold it until everyone is through.',
+    },
     call_out_potholes: {
       title: 'Call out potholes',
       body: 'Point, call “lubang!” and pass it down the line. Reported so far: {{kms}}.',
@@ -207,8 +219,9 @@ export const en = {
     },
     last_rider: {
       title: 'Name a last rider',
-      body: "They know the route and the leader's number. Wait at turns, and count heads at {{kms}}.",
-      body_none: "They know the route and the leader's number. Wait at turns, and count heads when you stop.",
+      body: "Pick someone who knows the route and has the leader's number. Wait at turns. Count heads at {{kms}}.",
+      body_none:
+        "Pick someone who knows the route and has the leader's number. Wait at turns. Count heads when you stop.",
     },
     type: { accident_prone: 'Accident-prone spot', pothole: 'Pothole' },
   },

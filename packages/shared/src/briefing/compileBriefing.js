@@ -2,6 +2,7 @@ import { measureRoute } from '../calc/routeMeasure.js';
 import { CHECKPOINT_STOP_MIN } from '../constants/events.js';
 import { placeCheckpoints } from './checkpoints.js';
 import { ETIQUETTE_RULES } from './etiquetteRules.js';
+import { everyPass } from './passes.js';
 import { createTimetable } from './timetable.js';
 import { toIso, toKm } from './units.js';
 import { WARNING_RULES } from './warningRules.js';
@@ -17,7 +18,7 @@ const applyRules = (rules, ride) =>
  * @param {object} event
  * @param {{lat, lng}[]} event.points the route
  * @param {object} event.zone the time zone of its start
- * @param {object[]} event.hazards those that it crosses, in route order
+ * @param {object[]} event.hazards those that it crosses, in route order, each with its `laterPasses`
  * @param {object[]} event.checkpoints each near the route, with the `hazards` that it stands in
  * @param {{fromKm, toKm, name}[]} event.mainRoadStretches its parts on trunk and primary roads
  */
@@ -38,7 +39,15 @@ export function compileBriefing({
     paceKmh,
     stopsM: stops.map(({ atM }) => atM),
   });
-  const ride = { ...timetable, route, zone, stops, hazards, mainRoadStretches };
+  const ride = {
+    ...timetable,
+    route,
+    zone,
+    stops,
+    hazards,
+    hazardPasses: everyPass(hazards),
+    mainRoadStretches,
+  };
   const warnings = applyRules(WARNING_RULES, ride);
 
   return {

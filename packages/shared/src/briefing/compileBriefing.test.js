@@ -57,6 +57,7 @@ describe.each(CITIES)(
       place: 'Desa',
       atKm,
       untilKm,
+      laterPasses: [],
       ...north(atKm),
     });
 
@@ -212,6 +213,24 @@ describe.each(CITIES)(
         { isDark: true, severity: 'danger' },
         { isDark: false, severity: 'caution' },
       ]);
+    });
+
+    test('a hazard is briefed for the way back too', () => {
+      const twice = (type, atKm) => ({
+        ...hazard(type, atKm),
+        laterPasses: [{ atKm: 60 - atKm, untilKm: 60 - atKm }],
+      });
+      const event = {
+        points: [north(0), north(30), north(0)],
+        start: at('16:00'),
+        hazards: [twice('pothole', 2), twice('accident_prone', 20)],
+      };
+      expect(warningsOf('hazard', event)).toMatchObject([
+        { isDark: false, severity: 'danger', laterPasses: [{ atKm: 58, isDark: true }] },
+        { atKm: 20 },
+      ]);
+      expect(etiquetteOf('single_file', event)).toMatchObject([{ kms: [20, 40] }]);
+      expect(warningsOf('long_stretch', event)).toMatchObject([{ kms: [19, 39] }]);
     });
 
     test('a checkpoint in hazard zones gets one warning, for the worst', () => {

@@ -2,7 +2,7 @@ import { toKm } from './units.js';
 
 const LONG_RIDE_M = 50_000;
 
-const kmsOf = (hazards, type) => hazards.filter((hazard) => hazard.type === type).map(({ atKm }) => atKm);
+const kmsOf = (passes, type) => passes.filter((pass) => pass.type === type).map(({ atKm }) => atKm);
 const always = () => ({});
 
 /** Like `WARNING_RULES`, and their `ride` also has the `warnings`. What is particular to this ride comes first. */
@@ -13,12 +13,15 @@ export const ETIQUETTE_RULES = {
   },
   single_file: {
     lesson: 'group_riding',
-    find({ hazards }) {
-      const kms = kmsOf(hazards, 'accident_prone');
+    find({ hazardPasses }) {
+      const kms = kmsOf(hazardPasses, 'accident_prone');
       return kms.length > 0 && { kms };
     },
   },
-  call_out_potholes: { lesson: 'group_riding', find: ({ hazards }) => ({ kms: kmsOf(hazards, 'pothole') }) },
+  call_out_potholes: {
+    lesson: 'group_riding',
+    find: ({ hazardPasses }) => ({ kms: kmsOf(hazardPasses, 'pothole') }),
+  },
   stay_together: {
     lesson: 'night_riding',
     find: ({ warnings }) => warnings.some(({ code }) => code.startsWith('dark_')) && {},

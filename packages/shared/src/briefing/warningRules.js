@@ -37,9 +37,9 @@ function spellsWithin({ startTime, finishTime, distanceAt, zone }, [fromHour, to
 const isWeekday = (time, zone) => wallClock(time, zone).getUTCDay() % 6 !== 0;
 
 /** The whole kilometre nearest to `idealKm` at which a stopped group stands in no hazard zone. */
-function clearKmNear(idealKm, hazards) {
+function clearKmNear(idealKm, hazardPasses) {
   const isClear = (km) =>
-    hazards.every(
+    hazardPasses.every(
       ({ atKm, untilKm }) => km < atKm - HAZARD_CLEARANCE_KM || km > untilKm + HAZARD_CLEARANCE_KM,
     );
   const choices = [0, -1, 1, -2, 2, -3, 3].map((shift) => Math.round(idealKm) + shift);
@@ -141,14 +141,14 @@ export const WARNING_RULES = {
   long_stretch: {
     severity: 'caution',
     lesson: 'group_riding',
-    find({ stops, route, hazards }) {
+    find({ stops, route, hazardPasses }) {
       const endsM = [...stops.map(({ atM }) => atM), route.lengthM];
       return endsM.flatMap((endM, index) => {
         const startM = endsM[index - 1] ?? 0;
         const [atKm, lengthKm] = [toKm(startM), toKm(endM - startM)];
         const legs = Math.ceil(lengthKm / LONGEST_WITHOUT_CHECKPOINT_KM);
         const kms = Array.from({ length: legs - 1 }, (_, leg) =>
-          clearKmNear(atKm + (lengthKm * (leg + 1)) / legs, hazards),
+          clearKmNear(atKm + (lengthKm * (leg + 1)) / legs, hazardPasses),
         );
         return legs > 1 ? { atKm, untilKm: toKm(endM), lengthKm, suggestedKm: kms[0], kms } : [];
       });
@@ -158,15 +158,14 @@ export const WARNING_RULES = {
   hazard: {
     find: ({ hazards, timeAt, zone }) =>
       hazards.map((hazard) => {
-        const arrival = timeAt(hazard.atKm * 1000);
-        const isDark = isDarkAt(arrival, zone, hazard);
-        // A pothole that cannot be seen is as bad as a black spot.
-        return {
-          ...hazard,
-          arrivesAt: toIso(arrival),
-          isDark,
-          severity: isDark || hazard.type === 'accident_prone' ? 'danger' : 'caution',
+        const timed = (pass) => {
+          const arrival = timeAt(pass.atKm * 1000);
+          return { ...pass, arrivesAt: toIso(arrival), isDark: isDarkAt(arrival, zone, hazard) };
         };
+        const passes = [hazard, ...hazard.laterPasses].map(timed);
+        // A pothole that cannot be seen is as bad as a black spot.
+        const isGrave = hazard.type === 'accident_prone' || passes.some(({ isDark }) => isDark);
+        return { ...passes[0], laterPasses: passes.slice(1), severity: isGrave ? 'danger' : 'caution' };
       }),
   },
 };

@@ -9,6 +9,7 @@ import { measureRoute, pointAt } from './routeMeasure.js';
 const REACH_DEGREES = (HAZARD_REACH_M + 0.001) / METRES_PER_DEGREE;
 const SHORTEST_CORRIDOR_BOX_M = 1000;
 const MOST_CORRIDOR_BOXES = 1000;
+const SAME_PASS_M = 100;
 
 const measure = (points) => measureRoute(points.length > 1 ? points : [points[0], points[0]]);
 const squeezeAt = (lat) => Math.max(0.01, Math.cos(lat * RADIANS_PER_DEGREE));
@@ -87,28 +88,36 @@ function stretchesNearEdges({ points, alongM }, segments, geometry) {
       );
       for (const index of segments.search(...box)) {
         const shares = shareWithinReach(points[index], points[index + 1], a, b);
-        if (shares)
-          stretches.push(shares.map((share) => alongM[index] * (1 - share) + alongM[index + 1] * share));
+        if (!shares) continue;
+        const [atM, untilM] = shares.map((share) => alongM[index] * (1 - share) + alongM[index + 1] * share);
+        stretches.push({ atM, untilM });
       }
     }
   }
   return stretches;
 }
 
-/** From and until which metre the route is first within reach of a geometry, or null. */
-function firstPass(route, segments, geometry) {
+/** Makes one of each run of stretches, which are in route order, whose gaps `isBridged`. */
+function joinStretches(stretches, isBridged) {
+  const joined = [];
+  for (const { atM, untilM } of stretches) {
+    const last = joined.at(-1);
+    if (last && (atM <= last.untilM || isBridged(last.untilM, atM)))
+      last.untilM = Math.max(last.untilM, untilM);
+    else joined.push({ atM, untilM });
+  }
+  return joined;
+}
+
+/** Each stretch of the route that is within reach of a geometry, in route order. */
+function stretchesWithinReach(route, segments, geometry) {
   const isInside = (atM) =>
     geometry.type === 'Polygon' && isInsideRings(pointAt(route, atM), geometry.coordinates);
   // Between two stretches near its edges, a route is wholly inside a polygon or wholly outside.
-  const endsInside = [0, route.lengthM].filter(isInside).map((atM) => [atM, atM]);
+  const endsInside = [0, route.lengthM].filter(isInside).map((atM) => ({ atM, untilM: atM }));
   const stretches = stretchesNearEdges(route, segments, geometry).concat(endsInside);
-  if (stretches.length === 0) return null;
-  const [pass] = stretches.sort((a, b) => a[0] - b[0]);
-  for (const [fromM, untilM] of stretches) {
-    if (fromM > pass[1] && !isInside((fromM + pass[1]) / 2)) break;
-    pass[1] = Math.max(pass[1], untilM);
-  }
-  return pass;
+  stretches.sort((a, b) => a.atM - b.atM);
+  return joinStretches(stretches, (fromM, toM) => isInside((fromM + toM) / 2));
 }
 
 function indexSegments(points) {
@@ -129,8 +138,9 @@ function indexSegments(points) {
 
 /**
  * The 30 m check. Of `hazards`, each with a `type` and a GeoJSON `geometry`, gives those that the route meets,
- * once each and in route order, as `{hazard, atM, untilM, lat, lng}` for its first pass. The position is a
- * point's own, or where the route reaches a line or area. A route of one point checks that point.
+ * once each and in route order, as `{hazard, atM, untilM, lat, lng}` for its first stretch within reach, with
+ * the `later` ones. The position is a point's own, or where the route reaches a line or area. A route of one
+ * point checks that point.
  */
 export function hazardsOnRoute(points, hazards) {
   if (points.length === 0 || hazards.length === 0) return [];
@@ -139,10 +149,14 @@ export function hazardsOnRoute(points, hazards) {
   const met = [];
   for (const hazard of hazards) {
     const { type, geometry } = hazard;
-    const pass = type !== 'safe_path' && firstPass(route, segments, geometry);
-    if (!pass) continue;
-    const position = geometry.type === 'Point' ? toPoint(geometry.coordinates) : pointAt(route, pass[0]);
-    met.push({ hazard, atM: pass[0], untilM: pass[1], ...position });
+    const [first, ...later] = type === 'safe_path' ? [] : stretchesWithinReach(route, segments, geometry);
+    if (!first) continue;
+    const position = geometry.type === 'Point' ? toPoint(geometry.coordinates) : pointAt(route, first.atM);
+    met.push({ hazard, ...first, ...position, later });
   }
   return met.sort((a, b) => a.atM - b.atM);
 }
+
+/** Each time that a rider comes by a hazard of `hazardsOnRoute`. Weaving along its edge is one pass. */
+export const passesOf = (meeting) =>
+  joinStretches([meeting, ...meeting.later], (fromM, toM) => toM - fromM <= SAME_PASS_M);

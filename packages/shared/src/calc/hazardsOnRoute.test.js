@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { haversineM, offsetPoint } from './geo.js';
 import { boundsOf, toPosition } from './geometry.js';
-import { corridorBoxes, hazardsOnRoute } from './hazardsOnRoute.js';
+import { corridorBoxes, hazardsOnRoute, passesOf } from './hazardsOnRoute.js';
 
 const KUPANG = { lat: -10.17, lng: 123.61 };
 const at = ([eastM, northM]) => offsetPoint(KUPANG, eastM, northM);
@@ -73,6 +73,13 @@ test('a safe path never warns, and the rest come in route order', () => {
     hazards[2],
     hazards[0],
   ]);
+});
+
+test('the way back is a second pass, and a short swerve out of reach is not', () => {
+  const startsOf = (...input) => passesOf(check(...input)[0]).map(({ atM }) => Math.round(atM));
+  expect(startsOf([...STRAIGHT, STRAIGHT[0]], polygon(square(300)))).toEqual([670, 2670]);
+  expect(startsOf(STRAIGHT, polygon(square(300), square(79)))).toEqual([670]);
+  expect(startsOf(STRAIGHT, polygon(square(300), square(81)))).toEqual([670, 1051]);
 });
 
 const STEP_M = 2;

@@ -1,31 +1,15 @@
 import { placeCheckpoints } from '../briefing/checkpoints.js';
-import { hazardsOnRoute } from '../calc/hazardsOnRoute.js';
-import { segmentAt } from '../calc/routeMeasure.js';
+import { hazardsOnRoute, passesOf } from '../calc/hazardsOnRoute.js';
 import { findTurns } from '../calc/turns.js';
 
 /** How far ahead each kind of cue is announced. */
 export const LEAD_M = { turn: 50, hazard: 150, checkpoint: 200 };
 
-const PIECE_M = 500;
-const SAME_PASS_M = 100;
-
-// A warning tells only of a route's first pass, so the route is checked again piece by piece.
-function hazardPasses(route, warnings) {
-  const passes = [];
-  const latest = new Map();
-  for (let first = 0, last; first < route.points.length - 1; first = last) {
-    const startM = route.alongM[first];
-    last = segmentAt(route, startM + PIECE_M) + 1;
-    for (const { hazard, atM, untilM } of hazardsOnRoute(route.points.slice(first, last + 1), warnings)) {
-      if (!(startM + atM - latest.get(hazard)?.untilM <= SAME_PASS_M)) {
-        latest.set(hazard, { kind: 'hazard', atM: startM + atM, type: hazard.type, place: hazard.place });
-        passes.push(latest.get(hazard));
-      }
-      latest.get(hazard).untilM = startM + untilM;
-    }
-  }
-  return passes;
-}
+const hazardPasses = (route, warnings) =>
+  hazardsOnRoute(route.points, warnings).flatMap((meeting) => {
+    const { type, place } = meeting.hazard;
+    return passesOf(meeting).map((pass) => ({ kind: 'hazard', ...pass, type, place }));
+  });
 
 /** Everything to announce along a measured route, in order. Without `turns`, they come from its shape. */
 export function listCues(route, { turns, warnings, checkpoints }) {
