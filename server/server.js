@@ -11,6 +11,7 @@ import { loadBundledModules } from './services/modules.js';
 
 const DRAIN_MS = 10_000;
 const SLOWEST_UPLOAD_MS = 30 * 60_000;
+const LONGEST_SILENCE_MS = 2 * 60_000;
 // Longer than a proxy's usual minute, and than the 5 s between live positions, which is Node's default.
 const KEEP_ALIVE_MS = 75_000;
 
@@ -23,7 +24,7 @@ export async function startServer(config, { beforeApi = [], ...overrides } = {})
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
     createApp(ctx, beforeApi),
-  );
+  ).setTimeout(LONGEST_SILENCE_MS);
   let url, metricsUrl;
   try {
     await loadBundledModules(ctx);

@@ -13,6 +13,9 @@ export class Unavailable extends ApiError {
 /** Also the answer for a record the caller may not see, so that its existence stays unknown. */
 export const notFound = (what) => new ApiError(404, 'not_found', `No such ${what}`);
 
+export const bodyTooLarge = (limitBytes) =>
+  new ApiError(413, 'too_large', `The body may be at most ${limitBytes} bytes`);
+
 export const idTaken = () => new ApiError(409, 'id_taken', 'This id is in use; make a new one');
 
 export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in again');

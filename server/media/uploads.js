@@ -13,7 +13,7 @@ import { invalidField } from '../lib/errors.js';
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
 // Uploads go to disk as they arrive, so that many slow senders cost no memory.
-const inboxOf = perServer(({ config }) => {
+export const inboxOf = perServer(({ config }) => {
   const directory = path.join(config.dataDir, 'uploads');
   const limits = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
   return { directory, readForm: promisify(multer({ dest: directory, limits }).single('file')) };

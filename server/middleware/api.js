@@ -1,11 +1,11 @@
-import { promisify } from 'node:util';
+import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { listProblems } from '@cyclist-safety/shared/schemas/problems';
-import express from 'express';
 import { urgently } from '../lib/context.js';
 import { invalidInput, unauthorized } from '../lib/errors.js';
 import { spendOrRefuse } from '../lib/rateLimit.js';
 import { authenticate, readAccessToken } from '../services/sessions.js';
+import { jsonReader, withLargeBody } from './bodies.js';
 
 const bearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
@@ -27,6 +27,12 @@ function parse(schema, input) {
   return data;
 }
 
+function bodyReader(ctx, { body: schema, bodyLimitBytes: limit }, parseBody) {
+  if (parseBody) return (req) => withLargeBody(ctx, req, limit, (body) => parseBody(ctx, body));
+  const readJson = jsonReader(limit);
+  return (req, res) => readJson(req, res).then(() => parse(schema, req.body));
+}
+
 function languageOf(req, user) {
   const usual = user?.language ?? 'id';
   return req.acceptsLanguages(usual, usual === 'id' ? 'en' : 'id') || usual;
@@ -36,9 +42,7 @@ function languageOf(req, user) {
 export function mountApi(app, root, handlers) {
   for (const { endpoint, run, isUrgent, checksSession, parseBody, writeReply } of handlers) {
     const ctx = isUrgent ? urgently(root) : root;
-    // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
-    const reading = { limit: endpoint.bodyLimitBytes, type: () => true };
-    const readBody = promisify(parseBody ? express.raw(reading) : express.json(reading));
+    const readBody = bodyReader(ctx, endpoint, parseBody);
 
     app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
       res.setHeader('Cache-Control', 'no-store');
@@ -47,13 +51,12 @@ export function mountApi(app, root, handlers) {
       const user = session ? null : await admit(ctx, endpoint, req);
       if (endpoint.rateLimit)
         await spendOrRefuse(ctx.db, `${endpoint.id}:${user?.id ?? req.ip}`, endpoint.rateLimit);
-      if (endpoint.body) await readBody(req, res);
       const input = {
         user,
         session,
         params: parse(endpoint.params, req.params),
         query: parse(endpoint.query, req.query),
-        body: parseBody ? await parseBody(ctx, req.body ?? Buffer.alloc(0)) : parse(endpoint.body, req.body),
+        body: endpoint.body && (await readBody(req, res)),
         language: languageOf(req, user),
         req,
         res,
@@ -61,7 +64,8 @@ export function mountApi(app, root, handlers) {
       const result = await run(ctx, input);
       // Parsed in production too, because this is what keeps a row's private columns out of the reply.
       const reply = endpoint.response?.parse(result);
-      if (writeReply) res.type('json').send(await writeReply(ctx, reply, input));
+      const pieces = writeReply?.(reply, input);
+      if (pieces) await pipeline(pieces, res.type('json'));
       else if (endpoint.response) res.json(reply);
       else if (!endpoint.produces) res.status(204).end();
     });

@@ -1,10 +1,9 @@
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { bodyTooLarge } from '../lib/errors.js';
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error.type === 'entity.too.large') {
-    return new ApiError(413, 'too_large', `The body may be at most ${error.limit} bytes`);
-  }
+  if (error.type === 'entity.too.large') return bodyTooLarge(error.limit);
   if (error.type === 'entity.parse.failed')
     return new ApiError(400, 'invalid_json', 'The body is not valid JSON');
   if (error.status >= 400 && error.status < 500) {
@@ -24,7 +23,8 @@ export function refuseUnknownPath() {
 /** Gives every failure the one shape `{code, message, details?}`. */
 export const renderErrors = (log) => (err, req, res, _next) => {
   const refusal = toApiError(err);
-  if (!refusal) log.error({ err, route: req.route?.path }, 'A request failed');
+  const hasCallerLeft = err.code === 'ERR_STREAM_PREMATURE_CLOSE' && res.destroyed;
+  if (!refusal && !hasCallerLeft) log.error({ err, route: req.route?.path }, 'A request failed');
   if (res.headersSent) return res.destroy();
   const reply = refusal ?? new ApiError(500, 'internal', 'Something went wrong on the server');
   if (reply.details?.retryAfterSec) res.setHeader('Retry-After', reply.details.retryAfterSec);

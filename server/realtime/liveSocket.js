@@ -1,4 +1,6 @@
 import { UPDATE_EVERY_MS } from '@cyclist-safety/shared/constants/live';
+import { createBatcher } from '../lib/batcher.js';
+import { perServer, urgently } from '../lib/context.js';
 import { findShare, shareTopic } from '../repositories/liveShares.js';
 import { loadWatchedShare, viewOf } from '../services/liveView.js';
 import { closeOnFailure, createSocketQueue, sendJson } from './delivery.js';
@@ -7,6 +9,14 @@ const NORMAL_CLOSURE = 1000;
 const LONGEST_SILENCE_MS = 2 * UPDATE_EVERY_MS;
 
 const iso = (time) => new Date(time).toISOString();
+
+// A link's viewers share one read, or a much-watched one would take every connection that is kept for SOS.
+const sosReader = perServer((ctx) =>
+  createBatcher((slugs) => {
+    const reads = new Map([...new Set(slugs)].map((slug) => [slug, loadWatchedShare(urgently(ctx), slug)]));
+    return Promise.all(slugs.map((slug) => reads.get(slug)));
+  }, Infinity),
+);
 
 function withPosition(share, position) {
   const times = { lastAt: iso(position.lastAt), heardAt: iso(position.heardAt) };
@@ -30,8 +40,8 @@ async function open(ctx, socket, { slug }) {
     else socket.close(NORMAL_CLOSURE);
   }
 
-  async function reload() {
-    share = await loadWatchedShare(ctx, slug);
+  async function show(read) {
+    share = await read;
     send();
   }
 
@@ -48,9 +58,9 @@ async function open(ctx, socket, { slug }) {
   );
   socket.on(
     'close',
-    ctx.bus.subscribe(`sos:${found.userId}`, () => queue(reload)),
+    ctx.bus.subscribe(`sos:${found.userId}`, () => queue(() => show(sosReader(ctx)(slug)), 'sos')),
   );
-  queue(reload);
+  queue(() => show(loadWatchedShare(ctx, slug)));
 }
 
 export const liveSocket = { path: /^\/live\/(?<slug>[\w-]{1,64})$/, open };

@@ -1,6 +1,7 @@
 import { contract } from '@cyclist-safety/shared/contract';
 import { listRides, readRide, removeRide, saveRide } from '../services/rides.js';
-import { readRideUpload, workOnTrack } from '../tracks/trackWork.js';
+import { writeRideJson } from '../tracks/rideJson.js';
+import { readRideUpload } from '../tracks/trackWork.js';
 import { handle } from './handle.js';
 
 const { rides } = contract;
@@ -12,8 +13,7 @@ export const ridesHandlers = [
     rides.get,
     (ctx, { user, params, query }) => readRide(ctx, user, params.id, query.track !== 'none'),
     {
-      writeReply: (ctx, ride, { query }) =>
-        query.track === 'points' ? workOnTrack(ctx, 'writeJson', ride) : JSON.stringify(ride),
+      writeReply: (ride, { query }) => query.track === 'points' && writeRideJson(ride),
     },
   ),
   handle(rides.remove, (ctx, { user, params }) => removeRide(ctx, user, params.id)),

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { hideEnds } from '@cyclist-safety/shared/calc/hideEnds';
 import { unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
@@ -27,7 +28,7 @@ function parseJson(bytes) {
 
 /** The work that grows with a track's length. Inputs and results are packed, so they cross threads cheaply. */
 export const TRACK_TASKS = {
-  readUpload(bytes) {
+  readUpload({ file, bytes = readFileSync(file) }) {
     if (hasTooMany(bytes, '{') || hasTooMany(bytes, '[')) {
       const message = `A ride may have at most ${MAX_POINTS} points`;
       throw invalidInput([{ path: 'points', reason: 'tooMany', message, limit: MAX_POINTS }]);
@@ -39,6 +40,4 @@ export const TRACK_TASKS = {
   measure: measureRide,
   hideEnds: ({ packedPoints, gaps, privacyKey }) =>
     storedTrack(hideEnds(unpackTrack(packedPoints), privacyKey), gaps),
-  writeJson: ({ packedPoints, ...ride }) =>
-    Buffer.from(JSON.stringify({ ...ride, points: unpackTrack(packedPoints) })),
 };

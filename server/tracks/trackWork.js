@@ -2,8 +2,7 @@ import { perServer } from '../lib/context.js';
 import { createThreadPool } from '../lib/threadPool.js';
 import { TRACK_TASKS } from './tasks.js';
 
-// Up to these sizes, an hour or two of riding, the work takes a few milliseconds.
-const LARGEST_INLINE_BODY_BYTES = 128 * 1024;
+// Up to this size, an hour or two of riding, the work takes a few milliseconds.
 const LARGEST_INLINE_TRACK_CHARS = 64 * 1024;
 
 const threads = perServer((ctx) => {
@@ -13,14 +12,14 @@ const threads = perServer((ctx) => {
 });
 
 // A long ride goes to a thread, where it cannot hold up an SOS. A short one does not wait behind it.
-const run = async (ctx, isLarge, task, input) =>
-  isLarge ? threads(ctx).run(task, input) : TRACK_TASKS[task](input);
+const run = async (ctx, isLarge, task, input, options) =>
+  isLarge ? threads(ctx).run(task, input, options) : TRACK_TASKS[task](input);
 
-export const readRideUpload = (ctx, bytes) =>
-  run(ctx, bytes.length > LARGEST_INLINE_BODY_BYTES, 'readUpload', bytes);
+export const readRideUpload = (ctx, body) => run(ctx, Boolean(body.file), 'readUpload', body);
 
 /** Runs one of `TRACK_TASKS` on an input that has `packedPoints`. */
 export function workOnTrack(ctx, task, input) {
   const chars = input.packedPoints.reduce((sum, chunk) => sum + chunk.length, 0);
-  return run(ctx, chars > LARGEST_INLINE_TRACK_CHARS, task, input);
+  // A ride that is in memory is finished before another is read from disk.
+  return run(ctx, chars > LARGEST_INLINE_TRACK_CHARS, task, input, { isUrgent: true });
 }

@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
+import { request } from 'node:http';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { packTrack, unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
 import { DAY_MS } from '@cyclist-safety/shared/constants/time';
 import { expect, test } from 'vitest';
@@ -158,4 +162,31 @@ test('a long ride, which is worked on in a thread, is read and refused just as a
   expect(await send(JSON.stringify({ ...body, title: 7 }))).toMatchObject({ details: [{ path: 'title' }] });
   expect(await send('['.repeat(1_000_000))).toMatchObject({ details: [{ reason: 'tooMany' }] });
   expect(await send()).toMatchObject({ code: 'invalid_input' });
+});
+
+test('a compressed ride is read, and refused if it is damaged or unpacks past the limit', async () => {
+  const send = (body, encoding = 'gzip') =>
+    fetch(`${server.url}/rides`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${rider.accessToken}`, 'content-encoding': encoding },
+      body,
+    }).then((reply) => reply.status);
+  const packed = gzipSync(JSON.stringify(rideBody()));
+  expect(await send(packed)).toBe(200);
+  expect(await send(packed.subarray(0, -20))).toBe(400);
+  expect(await send(packed, 'zip')).toBe(415);
+  const oversized = Buffer.alloc(33 * 1024 * 1024, ' ');
+  expect([await send(gzipSync(oversized)), await send(oversized, 'identity')]).toEqual([413, 413]);
+});
+
+test('a long upload waits on disk, and leaves nothing there when it is abandoned', async () => {
+  const waitingFiles = () => readdirSync(path.join(server.dataDir, 'uploads'));
+  const upload = request(`${server.url}/rides`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${rider.accessToken}`, 'content-length': 1_000_000 },
+  }).on('error', () => {});
+  upload.write('{"points":[');
+  await expect.poll(waitingFiles).toHaveLength(1);
+  upload.destroy();
+  await expect.poll(waitingFiles).toEqual([]);
 });

@@ -39,7 +39,10 @@ export function watchShare(slug, { onView, onLost }) {
       accept(JSON.parse(data));
     };
     opened.onclose = () => {
-      if (socket === opened) isSocketDelivering = false;
+      if (socket !== opened || !isSocketDelivering) return;
+      isSocketDelivering = false;
+      // A socket that worked is replaced at the next tick: another server is probably there.
+      silentTicks = SOCKET_PATIENCE_TICKS;
     };
     socket = opened;
   }
