@@ -43,25 +43,26 @@ export async function startLocalPostgres(settings = {}) {
     max_connections: 300,
     ...settings,
   });
-  const start = () =>
+  const start = (waiting) =>
     call(
       'pg_ctl',
+      waiting,
       '-l',
       path.join(home, 'log'),
       '-o',
       flags.map(([name, value]) => `-c ${name}=${value}`).join(' '),
       'start',
     );
-  const stop = () => call('pg_ctl', '-m', 'fast', 'stop');
+  const stop = (mode) => call('pg_ctl', '-m', mode, 'stop');
 
   call('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
-  start();
+  start('--wait');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    start,
-    stop,
+    crash: () => stop('immediate'),
+    beginRecovery: () => start('--no-wait'),
     remove() {
-      stop();
+      stop('fast');
       rmSync(home, { recursive: true });
     },
   };

@@ -16,10 +16,10 @@ export async function setup() {
   await (await openEmbedded(TEMPLATE_DIR)).close();
 }
 
-async function administer(serverUrl, sql) {
+export async function askDatabase(serverUrl, sql) {
   const client = new pg.Client(serverUrl);
   await client.connect();
-  await client.query(sql).finally(() => client.end());
+  return (await client.query(sql).finally(() => client.end())).rows;
 }
 
 /** Settings for an empty database and data folder: on PostgreSQL if there is a URL, else embedded. */
@@ -31,9 +31,9 @@ export async function createStorage(serverUrl = process.env.TEST_DATABASE_URL) {
     return { env: { DATA_DIR }, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(serverUrl, `CREATE DATABASE ${name}`);
+  await askDatabase(serverUrl, `CREATE DATABASE ${name}`);
   return {
     env: { DATA_DIR, DATABASE_URL: new URL(name, serverUrl).href },
-    remove: () => Promise.all([removeFolder(), administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`)]),
+    remove: () => Promise.all([removeFolder(), askDatabase(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`)]),
   };
 }

@@ -17,6 +17,7 @@ export async function startSmsGateway() {
       gateway.received.push({
         to: `+${pdu.destination_addr}`,
         text: (pdu.message_payload ?? pdu.short_message).message,
+        at: performance.now(),
       });
       session.send(pdu.response());
     });
