@@ -11,6 +11,7 @@ import { rideBody } from '../../server/test/support/rideBody.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
 import { t } from './support/phone.js';
 import { screenshotPath } from './support/review.js';
+import { playTrack, WITH_RECEIVER } from './support/ride.js';
 import { usePhones } from './support/usePhones.js';
 
 const server = await useTestServer();
@@ -33,29 +34,26 @@ async function inSheet(phone, title, work) {
   await phone.lacks(title);
 }
 
-async function riderWithRide() {
-  const rider = await server.signIn();
-  const { body: ride } = await rider.post(
-    '/rides',
-    rideBody({ start: townPoint(200, 2000), distanceM: 3600 }),
-  );
-  return { rider, ride };
-}
+const townRide = () => rideBody({ start: townPoint(200, 2000), distanceM: 3600 });
 
-test('acceptance check 10: each of the nine layouts exports its own PNG, also offline', async () => {
-  const { rider, ride } = await riderWithRide();
-  const drawingFiles = [];
-  const beforeLoad = ({ page }) =>
-    page.on('request', (request) => /\.(wasm|ttf)/.test(request.url()) && drawingFiles.push(request.url()));
-  const phone = await openPhone({ rider, beforeLoad });
-  await phone.sees(ride.title);
-  expect(drawingFiles).toEqual([]);
+test('acceptance check 10: a ride that ends offline exports a different PNG from each of the nine layouts', async () => {
+  const phone = await openPhone({ rider: await server.signIn(), ...WITH_RECEIVER });
+  const drawingFiles = () =>
+    phone.page.evaluate(
+      () => performance.getEntriesByType('resource').filter(({ name }) => /\.(wasm|ttf)$/.test(name)).length,
+    );
+  await phone.press(t('record.open.idle'));
+  await phone.sees(t('record.start'));
+  expect(await drawingFiles()).toBe(0);
 
-  await phone.press(t('rides.makeCard'));
-  await isChosen(phone, 'layout.giant');
-  expect(drawingFiles).toHaveLength(6);
-  await phone.review('card-editor');
+  await phone.press(t('record.start'));
+  await expect.poll(drawingFiles).toBe(6);
   await phone.context.setOffline(true);
+  await playTrack(phone, townRide().points);
+  await phone.press(t('record.stop'));
+  await phone.press(t('summary.save'));
+  await isChosen(phone, 'layout.giant');
+  await phone.review('card-editor');
 
   const pictures = new Set();
   for (const layout of Object.keys(LAYOUTS)) {
@@ -72,7 +70,8 @@ test('acceptance check 10: each of the nine layouts exports its own PNG, also of
 });
 
 test('a rider swipes, adds a photo and posts a Story, and the next card keeps all but the route’s ends', async () => {
-  const { rider, ride } = await riderWithRide();
+  const rider = await server.signIn();
+  const { body: ride } = await rider.post('/rides', townRide());
   const path = `rides/${ride.id}/card`;
   const phone = await openPhone({
     rider,
@@ -81,6 +80,11 @@ test('a rider swipes, adds a photo and posts a Story, and the next card keeps al
   });
   await phone.sees(t('status.offlineTitle'));
   await phone.page.unroute('**/*.wasm');
+  const mapWidths = [];
+  phone.page.on('request', (request) => {
+    const bbox = new URL(request.url()).searchParams.get('bbox')?.split(',');
+    if (bbox) mapWidths.push(bbox[2] - bbox[0]);
+  });
   await phone.press(t('common.retry'));
 
   await phone.page.getByRole('img', { name: ride.title }).last().hover();
@@ -93,6 +97,8 @@ test('a rider swipes, adds a photo and posts a Story, and the next card keeps al
     await phone.review('card-options');
   });
   await phone.sees(t('cards.endsShown'));
+  const [trimmed, whole] = mapWidths;
+  expect(trimmed / whole).toBeLessThan((3600 - 2 * 290) / 3600);
 
   const buffer = await drawPhoto({ width: 900, height: 600 })
     .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '6/1 10/1 31/1' } })

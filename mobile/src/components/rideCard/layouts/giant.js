@@ -30,7 +30,7 @@ function upright(card, page) {
     marks: [
       stroke(segment(edgeX, 0, edgeX, page.area.h), white, 14, LANE_LINE),
       group({ turn: [-90, lane.cx, lane.cy] }, [
-        marking(card, page, boxAround(lane.cx, lane.cy - 32, lane.h, lane.w - 50)),
+        marking(card, page, boxAround(lane.cx, lane.cy - 46, lane.h, lane.w - 50)),
       ]),
       brand(page, card.brand, top, { color: white }),
       card.date && page.words(card.date, date, { ...LABEL, color: pop, valign: 'end' }),

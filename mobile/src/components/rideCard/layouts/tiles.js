@@ -102,7 +102,7 @@ export function tiles(card, page) {
     masthead(card, page, top, night),
     page.words(card.title, title, { ...HEADLINE, size: 110, lines: 4, color: night, valign: 'end' }),
     fill(rectangle(distance), pop),
-    page.figure(card.distance, boxAround(distance.cx, distance.cy + 22, distance.w - 112, 280), {
+    page.figure(card.distance, boxAround(distance.cx, distance.cy + 10, distance.w - 112, 280), {
       size: 280,
       unitScale: 0.32,
       color: night,
