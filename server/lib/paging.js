@@ -23,7 +23,7 @@ export function readCursor(cursor, schema) {
   }
 }
 
-const timePosition = z.tuple([timestamp.endsWith('Z'), id]);
+const timePosition = z.tuple([timestamp, id]);
 
-/** For a list sorted by a time and then by id: those two, or an empty list for the first page. */
-export const readTimeCursor = (cursor) => readCursor(cursor, timePosition) ?? [];
+/** For a list sorted by a time and then by id: those two, or null for the first page. */
+export const readTimeCursor = (cursor) => readCursor(cursor, timePosition);

@@ -41,11 +41,11 @@ export const insertRide = (db, ride) =>
 export const findRide = (db, userId, id) =>
   db.one(`${RIDES} WHERE r.user_id = $1 AND r.id = $2`, [userId, id]);
 
-export const findRides = (db, userId, [startedAt, id], limit) =>
+export const findRides = (db, userId, after, limit) =>
   db.query(
     `${RIDES} WHERE r.user_id = $1 AND ($2::timestamptz IS NULL OR (r.started_at, r.id) < ($2, $3::uuid))
      ORDER BY r.started_at DESC, r.id DESC LIMIT $4`,
-    [userId, startedAt ?? null, id ?? null, limit],
+    [userId, ...(after ?? [null, null]), limit],
   );
 
 /** A copy's track is empty once the rider who recorded it has asked for deletion. */

@@ -8,12 +8,12 @@ export const insertRoute = (db, { id, ownerId, name, polyline, lengthM, createdA
 export const findRoute = (db, ownerId, id) =>
   db.one('SELECT * FROM routes WHERE owner_id = $1 AND id = $2', [ownerId, id]);
 
-export const findRoutes = (db, ownerId, [createdAt = null, id = null], limit) =>
+export const findRoutes = (db, ownerId, after, limit) =>
   db.query(
     `SELECT id, owner_id, name, length_m, share_slug, shows_ends, created_at FROM routes
      WHERE owner_id = $1 AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))
      ORDER BY created_at DESC, id DESC LIMIT $4`,
-    [ownerId, createdAt, id, limit],
+    [ownerId, ...(after ?? [null, null]), limit],
   );
 
 export const findSharedRoute = (db, slug) =>

@@ -2,10 +2,8 @@ import { compareWarnings } from '@cyclist-safety/shared/briefing/changes';
 import { DONE_AFTER_MS } from '@cyclist-safety/shared/constants/events';
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { DAY_MS } from '@cyclist-safety/shared/constants/time';
-import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
-import { z } from 'zod';
 import { notFound } from '../lib/errors.js';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readTimeCursor, toPage } from '../lib/paging.js';
 import {
   countUpcomingEvents,
   findEvent,
@@ -16,7 +14,6 @@ import {
 import { briefPlan } from './briefings.js';
 
 const LISTED_AFTER_START_MS = 7 * DAY_MS;
-const position = z.tuple([timestamp, id]);
 
 function statusOf({ clock }, { decision, cancelledAt, startsAt }) {
   if (cancelledAt) return 'cancelled';
@@ -63,7 +60,7 @@ export async function readInvitation(ctx, eventId) {
 async function readPage(ctx, user, { cursor, limit }, list, ...filters) {
   const rows = await list(
     ctx.db,
-    { readerId: user.id, after: readCursor(cursor, position), limit: limit + 1 },
+    { readerId: user.id, after: readTimeCursor(cursor), limit: limit + 1 },
     ...filters,
   );
   return toPage(

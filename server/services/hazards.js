@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { anchorOf } from '@cyclist-safety/shared/calc/geometry';
 import { HAZARD_TYPES } from '@cyclist-safety/shared/constants/hazards';
-import { id as uuid, timestamp } from '@cyclist-safety/shared/schemas/common';
-import { z } from 'zod';
 import { nearestPlace } from '../geo/places.js';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, invalidField, notFound } from '../lib/errors.js';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readTimeCursor, toPage } from '../lib/paging.js';
 import { alreadyReviewed } from '../lib/review.js';
 import {
   countApprovedByType,
@@ -21,8 +19,6 @@ import {
 } from '../repositories/hazards.js';
 import { awardAchievements } from './achievements.js';
 import { attachMedia } from './media.js';
-
-const cursorPosition = z.tuple([timestamp.refine((time) => time.endsWith('Z')), uuid]);
 
 const isInsider = (user, hazard) => user.role === 'admin' || user.id === hazard.reporterId;
 
@@ -39,7 +35,7 @@ function locate(geometry) {
 }
 
 async function readPage(user, { cursor, limit }, list) {
-  const rows = await list({ after: readCursor(cursor, cursorPosition), limit });
+  const rows = await list({ after: readTimeCursor(cursor), limit });
   return toPage(
     rows.map((row) => asSeenBy(user, row)),
     limit,

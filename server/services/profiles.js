@@ -3,9 +3,7 @@ import { rideTotals } from '@cyclist-safety/shared/calc/rideTotals';
 import { standingDates } from '@cyclist-safety/shared/calc/streak';
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { HOUR_MS } from '@cyclist-safety/shared/constants/time';
-import { id, timestamp } from '@cyclist-safety/shared/schemas/common';
-import { z } from 'zod';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readTimeCursor, toPage } from '../lib/paging.js';
 import { findAchievements } from '../repositories/achievements.js';
 import { findAllFollowees, findSuggestions } from '../repositories/acquaintances.js';
 import { countFollows, findListedRiders } from '../repositories/riderLists.js';
@@ -14,8 +12,6 @@ import { requireVisibleRider } from './follows.js';
 import { readStreak, todayIn } from './streaks.js';
 
 const SUGGESTION_COUNT = 20;
-
-const listPosition = z.tuple([timestamp.endsWith('Z'), id]);
 
 // The exact moment would tell others when a rider gets home, and which approved hazard they reported.
 const toDayOnly = (zone) => (earned) => ({
@@ -43,7 +39,7 @@ export async function readRiderProfile(ctx, user, riderId) {
 
 /** A page of `ownerId`'s `followers`, `following` or `blocked`. */
 export async function listRiders(ctx, user, { list, ownerId, cursor, limit }) {
-  const after = readCursor(cursor, listPosition);
+  const after = readTimeCursor(cursor);
   await requireVisibleRider(ctx, user, ownerId);
   const riders = await findListedRiders(ctx.db, user.id, { list, ownerId, after, limit: limit + 1 });
   return toPage(riders, limit, (rider) => [rider.listedAt, rider.id]);

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { id as uuid, timestamp } from '@cyclist-safety/shared/schemas/common';
-import { z } from 'zod';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, invalidField, notFound } from '../lib/errors.js';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readTimeCursor, toPage } from '../lib/paging.js';
 import { alreadyReviewed } from '../lib/review.js';
 import {
   decideReports,
@@ -16,8 +14,6 @@ import { riderExists } from '../repositories/riders.js';
 import { findVisibleStory } from '../repositories/stories.js';
 import { findWatchedStory } from '../repositories/storyViews.js';
 import { takeDownStory } from './stories.js';
-
-const QUEUE_POSITION = z.tuple([timestamp, uuid]);
 
 // A block does not stop a report, or blocking one's victim would be a way to escape it.
 async function findReportedRider({ db, clock }, user, { storyId, userId }) {
@@ -51,7 +47,7 @@ export async function fileReport(ctx, user, { id = randomUUID(), ...input }) {
 export async function listPendingReports({ db, clock }, { cursor, limit }) {
   const rows = await findPendingReports(db, {
     now: clock.iso(),
-    after: readCursor(cursor, QUEUE_POSITION),
+    after: readTimeCursor(cursor),
     limit: limit + 1,
   });
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);

@@ -5,7 +5,7 @@ import { id as uuid, timestamp } from '@cyclist-safety/shared/schemas/common';
 import { z } from 'zod';
 import { inTransaction } from '../lib/context.js';
 import { idTaken, notFound } from '../lib/errors.js';
-import { readCursor, toPage } from '../lib/paging.js';
+import { readCursor, readTimeCursor, toPage } from '../lib/paging.js';
 import {
   countRunningStories,
   endStory,
@@ -19,7 +19,6 @@ import { findViewers, insertView } from '../repositories/storyViews.js';
 import { attachMedia, releaseMedia } from './media.js';
 
 const FEED_POSITION = z.tuple([timestamp, z.int32(), timestamp, uuid, timestamp, uuid]);
-const VIEWER_POSITION = z.tuple([timestamp, uuid]);
 
 async function addStory(ctx, user, { id, mediaKey, caption }) {
   const createdAt = ctx.clock.iso();
@@ -71,7 +70,7 @@ export async function markSeen(ctx, user, id) {
 export async function listViewers(ctx, user, id, { cursor, limit }) {
   if ((await requireVisible(ctx, user, id)).userId !== user.id) throw notFound('Story');
   const rows = await findViewers(ctx.db, user.id, id, {
-    after: readCursor(cursor, VIEWER_POSITION),
+    after: readTimeCursor(cursor),
     limit: limit + 1,
   });
   return toPage(rows, limit, (row) => [row.viewedAt, row.id]);

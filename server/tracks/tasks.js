@@ -8,14 +8,19 @@ import { MAX_POINTS, rideInput } from '@cyclist-safety/shared/schemas/ride';
 import { invalidInput } from '../lib/errors.js';
 
 const MOST_OPENINGS = MAX_POINTS + 1000;
+const MOST_FIELDS_A_POINT = 12;
+const MOST_MARKS = Object.entries({
+  '{': MOST_OPENINGS,
+  '[': MOST_OPENINGS,
+  ',': MOST_FIELDS_A_POINT * MOST_OPENINGS,
+});
 
-// Parsing millions of empty objects would take gigabytes, and counting their brackets takes nothing.
-function hasTooMany(bytes, bracket) {
-  const code = bracket.charCodeAt(0);
+// Parsing millions of tiny values would take gigabytes, and counting their punctuation takes nothing.
+function hasTooMany(bytes, mark, most) {
+  const code = mark.charCodeAt(0);
   let count = 0;
-  for (let at = bytes.indexOf(code); at >= 0 && count <= MOST_OPENINGS; at = bytes.indexOf(code, at + 1))
-    count++;
-  return count > MOST_OPENINGS;
+  for (let at = bytes.indexOf(code); at >= 0 && count <= most; at = bytes.indexOf(code, at + 1)) count++;
+  return count > most;
 }
 
 function parseJson(bytes) {
@@ -29,7 +34,7 @@ function parseJson(bytes) {
 /** The work that grows with a track's length. Inputs and results are packed, so they cross threads cheaply. */
 export const TRACK_TASKS = {
   readUpload({ file, bytes = readFileSync(file) }) {
-    if (hasTooMany(bytes, '{') || hasTooMany(bytes, '[')) {
+    if (MOST_MARKS.some(([mark, most]) => hasTooMany(bytes, mark, most))) {
       const message = `A ride may have at most ${MAX_POINTS} points`;
       throw invalidInput([{ path: 'points', reason: 'tooMany', message, limit: MAX_POINTS }]);
     }

@@ -8,11 +8,16 @@ export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const language = z.enum(['id', 'en']);
 
+const PLAIN_UTC = /\.\d{3}Z$/;
+
+/** Gives UTC to the millisecond, because PostgreSQL refuses some offsets and long fractions. */
 export const timestamp = z.iso
   .datetime({
     offset: true,
+    abort: true,
     error: 'Must be an ISO 8601 time with its zone, such as 2027-01-31T06:00:00+07:00',
   })
+  .overwrite((value) => (PLAIN_UTC.test(value) ? value : new Date(value).toISOString()))
   .refine((value) => value >= '1970' && value < '2200', problem('invalid', 'Must lie between 1970 and 2200'));
 
 export const regionCode = z

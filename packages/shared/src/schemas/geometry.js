@@ -5,7 +5,9 @@ import { isInsideRings, isSimpleRing } from '../calc/rings.js';
 import { problem } from './problems.js';
 
 const MOST_POSITIONS = 2000;
+const MOST_NUMBERS = 4 * MOST_POSITIONS;
 const WIDEST_M = 100_000;
+const TOO_DETAILED = problem('tooDetailed', `A geometry may have at most ${MOST_POSITIONS} positions`);
 
 const ORDER = 'A position is [longitude, latitude], in that order';
 const degrees = (limit) => z.number(ORDER).min(-limit, ORDER).max(limit, ORDER);
@@ -20,8 +22,7 @@ const isClosed = (ring) => String(ring[0]) === String(ring[ring.length - 1]);
 
 function problemOf(geometry) {
   const [outer, ...holes] = chainsOf(geometry);
-  if (outer.length + holes.flat().length > MOST_POSITIONS)
-    return problem('tooDetailed', `A geometry may have at most ${MOST_POSITIONS} positions`);
+  if (outer.length + holes.flat().length > MOST_POSITIONS) return TOO_DETAILED;
   const [west, south, east, north] = boundsOf(outlineOf(geometry));
   const acrossM = haversineM({ lat: south, lng: west }, { lat: north, lng: east });
   if (acrossM > WIDEST_M) return problem('tooWide', `A geometry may be at most ${WIDEST_M / 1000} km across`);
@@ -36,8 +37,14 @@ function problemOf(geometry) {
   return areHolesInside ? null : problem('invalid', "A polygon's holes must lie inside its first ring");
 }
 
-/** A GeoJSON Point, LineString or Polygon from a caller. */
-export const geometryInput = z
+// Counted first, because naming the fault of each of 100,000 values would hold up the server.
+function refuseFlood(geometry, context) {
+  if ([geometry?.coordinates].flat(4).length <= MOST_NUMBERS) return geometry;
+  context.addIssue({ code: 'custom', ...TOO_DETAILED });
+  return z.NEVER;
+}
+
+const checkedShape = z
   .discriminatedUnion(
     'type',
     [
@@ -51,6 +58,9 @@ export const geometryInput = z
     const found = context.issues.length === 0 && problemOf(geometry);
     if (found) context.addIssue({ code: 'custom', ...found });
   });
+
+/** A GeoJSON Point, LineString or Polygon from a caller. */
+export const geometryInput = z.preprocess(refuseFlood, checkedShape);
 
 /** One that was checked when it was stored. */
 export const storedGeometry = z.object({
