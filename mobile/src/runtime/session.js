@@ -3,6 +3,9 @@ import { reportFault } from '../lib/reportFault.js';
 import { accountLoaded, signedIn, signedOut, startFailed } from '../store/session.js';
 import { openRider } from './openRider.js';
 
+// An address leads to a new account only once its old one has been deleted, perhaps from another phone.
+const replacesDeleted = (user, previous) => user.phone === previous.phone && user.email === previous.email;
+
 /** Who is signed in. `rider` holds their managers, and is null otherwise. */
 export function createSession(services, appStorage) {
   const { store, call } = services;
@@ -37,7 +40,8 @@ export function createSession(services, appStorage) {
     async signIn(body) {
       const { user, ...tokens } = await call(contract.auth.verifyCode, { body });
       if (session.rider?.userId === user.id) return session.rider.tokens.adopt(tokens);
-      if (session.rider) await session.signOut();
+      if (session.rider)
+        await session.signOut({ erase: replacesDeleted(user, store.getState().session.user) });
       await saveAccount({ user, isOnboarded: Boolean(user.displayName && user.regionCode) });
       await open(user, tokens);
     },

@@ -13,15 +13,15 @@ export const id = {
       },
       riders: {
         title: 'Yang dilihat pesepeda lain',
-        body: 'Nama, provinsi, total, hari beruntun, pencapaian, dan daftar mengikuti. Pengikut melihat Story Anda selama 24 jam. Nomor dan e-mail Anda tidak ditampilkan, dan laporan bahaya tidak menyebut nama Anda.',
+        body: 'Nama, provinsi, total, hari beruntun, pencapaian, dan daftar mengikuti. Pengikut melihat Story Anda selama 24 jam, dan pembuat Story tahu siapa yang melihatnya. Acara Anda menampilkan nama Anda dan seluruh rutenya. Nomor dan e-mail Anda tidak ditampilkan, dan laporan bahaya tidak menyebut nama Anda.',
       },
       home: {
         title: 'Rumah Anda tetap tersembunyi',
-        body: 'Kartu, tautan rute, dan salinan untuk teman gowes memotong sekitar 500 m di awal dan akhir, kecuali Anda memilih lain. Data lokasi dibuang dari foto.',
+        body: 'Kartu, tautan rute, dan salinan untuk teman gowes memotong sekitar 500 m di awal dan akhir. Kartu dan tautan bisa menampilkan semuanya jika Anda memilihnya. Data lokasi dibuang dari foto.',
       },
       help: {
         title: 'SOS dan lokasi langsung',
-        body: 'Kontak darurat dan siapa pun yang memegang tautan lokasi melihat posisi Anda yang tepat. SMS dan e-mail melewati operator dan penyedia e-mail.',
+        body: 'Kontak darurat dan siapa pun yang memegang tautan lokasi melihat posisi Anda yang tepat. Kontak darurat juga melihat nomor Anda. SMS dan e-mail melewati operator dan penyedia e-mail.',
       },
       maps: {
         title: 'Peta',
@@ -84,15 +84,15 @@ export const en = {
       },
       riders: {
         title: 'What other riders see',
-        body: 'Your name, province, totals, streak, achievements and follow lists. Followers see your Stories for 24 hours. Your number and e-mail are not shown, and hazard reports do not name you.',
+        body: 'Your name, province, totals, streak, achievements and follow lists. Followers see your Stories for 24 hours, and a Story’s author sees who viewed it. An event of yours shows your name and its whole route. Your number and e-mail are not shown, and hazard reports do not name you.',
       },
       home: {
         title: 'Your home stays hidden',
-        body: "Cards, route links and co-riders' copies leave out about 500 m at each end, unless you choose otherwise. Photos lose their location data.",
+        body: "Cards, route links and co-riders' copies leave out about 500 m at each end. A card or link shows everything only if you choose so. Photos lose their location data.",
       },
       help: {
         title: 'SOS and live sharing',
-        body: 'Your emergency contact, and anyone who has your live link, sees your exact position. Texts and mail pass through carriers and mail providers.',
+        body: 'Your emergency contact, and anyone who has your live link, sees your exact position. Your contact also sees your number. Texts and mail pass through carriers and mail providers.',
       },
       maps: {
         title: 'Maps',

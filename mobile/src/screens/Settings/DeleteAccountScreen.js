@@ -19,7 +19,10 @@ export function DeleteAccountScreen() {
       // Proves that the sign-in held, so that a later 401 can only mean a deletion whose reply was lost.
       await api(contract.account.get);
       wasRequested.current = true;
-      await api(contract.deletion.request, { body: { confirm: 'DELETE' } });
+      await api(contract.deletion.request, { body: { confirm: 'DELETE' } }).catch(async (error) => {
+        await api(contract.account.get);
+        throw error;
+      });
     } catch (error) {
       if (error.status !== 401 || !wasRequested.current) throw error;
     }

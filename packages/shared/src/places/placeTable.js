@@ -28,11 +28,15 @@ function inTreeOrder(rows, axis = 'x') {
   );
 }
 
-const inChunks = (names) =>
-  Array.from(
+function inChunks(names) {
+  // It would shift the names after it onto other places.
+  const unfit = names.find((name) => name.includes('|'));
+  if (unfit) throw new RangeError(`"|" cannot be in a name: ${unfit}`);
+  return Array.from(
     { length: Math.ceil(names.length / NAMES_PER_CHUNK) },
     (_, chunk) => `${names.slice(chunk * NAMES_PER_CHUNK, (chunk + 1) * NAMES_PER_CHUNK).join('|')}|`,
   );
+}
 
 function nameAt(chunks, index) {
   const chunk = chunks[Math.floor(index / NAMES_PER_CHUNK)];
