@@ -13,8 +13,8 @@ export default {
       babel: true,
       // Its plugin assumes a managed Expo app, and this one is bare.
       expo: false,
-      // The first is an alias in `metro.config.cjs`. The second must be the very version that Skia brings.
-      ignoreDependencies: ['react-native-web-linear-gradient', 'canvaskit-wasm'],
+      // Named by an alias in `metro.config.cjs`.
+      ignoreDependencies: ['react-native-web-linear-gradient'],
     },
     'packages/shared': { entry: ['**/*.test.js'], includeEntryExports: true },
     // A page picks its text by the language's name.
