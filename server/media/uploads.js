@@ -9,14 +9,24 @@ import { id } from '@cyclist-safety/shared/schemas/common';
 import multer from 'multer';
 import { perServer } from '../lib/context.js';
 import { invalidField } from '../lib/errors.js';
+import { readWithin } from '../lib/readWithin.js';
 
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+// Failing the parser is what makes multer delete the file of a form that was refused before its end.
+function streamHandler(req, parser) {
+  req.pipe(parser);
+  req.res.once('close', () => parser.destroy(new Error('The request has been answered')));
+}
 
 // Uploads go to disk as they arrive, so that many slow senders cost no memory.
 export const inboxOf = perServer(({ config }) => {
   const directory = path.join(config.dataDir, 'uploads');
   const limits = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024, fieldNestingDepth: 0 };
-  return { directory, readForm: promisify(multer({ dest: directory, limits }).single('file')) };
+  return {
+    directory,
+    readForm: promisify(multer({ dest: directory, limits, streamHandler }).single('file')),
+  };
 });
 
 const tooLarge = () => new ApiError(413, 'too_large', `A photo may be at most ${MAX_UPLOAD_BYTES} bytes`);
@@ -31,8 +41,8 @@ function refuseForm(error) {
 
 /** Receives a request's photo and runs `work({file, id})`. The file, metadata and all, is then deleted. */
 export async function withUpload(ctx, { req, res }, work) {
-  if (req.headers['content-length'] > MAX_UPLOAD_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
-  await inboxOf(ctx).readForm(req, res).catch(refuseForm);
+  const readForm = () => inboxOf(ctx).readForm(req, res).catch(refuseForm);
+  await readWithin(req, MAX_UPLOAD_BYTES + FORM_OVERHEAD_BYTES, tooLarge, readForm);
   if (!req.file) throw notAForm();
   try {
     const given = id.optional().safeParse(req.body.id);

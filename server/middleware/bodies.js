@@ -8,6 +8,7 @@ import { createBrotliDecompress, createUnzip } from 'node:zlib';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import express from 'express';
 import { bodyTooLarge } from '../lib/errors.js';
+import { readWithin } from '../lib/readWithin.js';
 import { inboxOf } from '../media/uploads.js';
 
 const LARGEST_IN_MEMORY_BYTES = 128 * 1024;
@@ -23,14 +24,8 @@ const DECODERS = new Map([
 export function jsonReader(limitBytes) {
   // Any content type is read as JSON: bearer tokens leave no room for cross-site forms.
   const readJson = promisify(express.json({ limit: limitBytes, type: () => true }));
-  return (req, res) =>
-    new Promise((resolve, reject) => {
-      // Express would receive all of an oversized body before refusing it.
-      if (req.headers['content-length'] > limitBytes) throw bodyTooLarge(limitBytes);
-      readJson(req, res).then(resolve, reject);
-      let size = 0;
-      req.on('data', (chunk) => (size += chunk.length) > limitBytes && reject(bodyTooLarge(limitBytes)));
-    });
+  const refusal = () => bodyTooLarge(limitBytes);
+  return (req, res) => readWithin(req, limitBytes, refusal, () => readJson(req, res));
 }
 
 function refuseUnreadable(error) {
