@@ -9,6 +9,7 @@ export async function signedInPhone(server) {
   const { http } = device;
   device.http = async (request) => {
     phone.requests.push(request);
+    await phone.beforeRequest?.(`${request.method} ${request.url}`);
     const response = await http(request);
     if (phone.losesReplies) throw new Error('Network Error');
     return response;

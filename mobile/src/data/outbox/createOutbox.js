@@ -36,6 +36,11 @@ export function createOutbox(rider, writes) {
     return typeof lane === 'function' ? lane(payload) : lane;
   }
 
+  function isHeldBack({ kind, order }) {
+    const { waitsFor } = byKind.get(kind);
+    return waitsFor && queued().some((other) => other.order < order && laneOf(other) === waitsFor);
+  }
+
   function put(entry) {
     entries.set(entry.id, entry);
     publish();
@@ -96,13 +101,16 @@ export function createOutbox(rider, writes) {
     const run = {};
     runningLanes.set(lane, run);
     const waiting = () => queued().filter((entry) => laneOf(entry) === lane);
-    for (let [next] = waiting(); next && rider.isOpen; [next] = waiting()) {
+    for (let [next] = waiting(); next && rider.isOpen && !isHeldBack(next); [next] = waiting()) {
       run.isWoken = false;
       if (!(await attempt(next)) && !run.isWoken) break;
     }
     runningLanes.delete(lane);
     for (const { id } of waiting()) submitters.get(id)?.resolve({ isQueued: true });
+    await runLanesOf(queued().filter(({ kind }) => byKind.get(kind).waitsFor === lane));
   }
+
+  const runLanesOf = (waiting) => Promise.all([...new Set(waiting.map(laneOf))].map(runLane));
 
   async function load() {
     for (const entry of await storage.readMany(await storage.keys(KEY_PREFIX))) {
@@ -116,7 +124,7 @@ export function createOutbox(rider, writes) {
   /** Tries every lane now. Resolves when each has emptied or stalled. */
   async function retry() {
     if (!isLoaded) await loadPatiently();
-    await Promise.all([...new Set(queued().map(laneOf))].map(runLane));
+    await runLanesOf(queued());
   }
 
   async function enqueue(write, payload, alsoStore) {

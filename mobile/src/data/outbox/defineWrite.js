@@ -5,7 +5,8 @@
  * @param endpoint the contract's endpoint; by default the payload is its `{params, body}`
  * @param {object} [options]
  * @param {string} [options.kind] needed only where two writes share an endpoint
- * @param {string|Function} [options.lane] writes in one lane arrive in order, and no lane waits for another
+ * @param {string|Function} [options.lane] writes in one lane arrive in order, and lanes run side by side
+ * @param {string} [options.waitsFor] another lane, whose earlier writes must arrive before this one
  * @param {Function} [options.send] `(rider, payload)`; it may run again after a lost reply
  * @param {Function} [options.onSent] `(rider, payload, reply)`; it may run again after a crash
  * @param {Function} [options.onRefused] `(rider, payload, error)`

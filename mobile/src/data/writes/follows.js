@@ -4,8 +4,7 @@ import { defineWrite } from '../outbox/defineWrite.js';
 /** The payload is the other rider, so that lists can show them before the server knows. */
 const writeAbout = (endpoint) =>
   defineWrite(endpoint, {
-    // Shared with uploads, because a tag holds only if the follow has arrived before the ride.
-    lane: 'rides',
+    lane: 'follows',
     send: (rider, other) => rider.api(endpoint, { params: { userId: other.id } }),
     refreshes: ['follows', 'stories', 'streaks', 'rides'],
   });
