@@ -6,7 +6,7 @@ import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 const MAX_WORKERS = Math.max(1, Math.min(4, os.availableParallelism() - 2));
 
 /** Threads that run `file`, which calls `serveTasks`. Each starts when it is first needed. */
-export function createThreadPool(file, workerData) {
+export function createThreadPool(file, workerData, size = MAX_WORKERS) {
   const running = new Map();
   const idle = new Set();
   const [urgent, ordinary] = [[], []];
@@ -32,7 +32,7 @@ export function createThreadPool(file, workerData) {
   }
 
   function dispatch() {
-    while (running.size < MAX_WORKERS && urgent.length + ordinary.length > 0) {
+    while (running.size < size && urgent.length + ordinary.length > 0) {
       const [worker = startWorker()] = idle;
       const job = urgent.shift() ?? ordinary.shift();
       idle.delete(worker);

@@ -4,9 +4,11 @@ import { TRACK_TASKS } from './tasks.js';
 
 // Up to this size, an hour or two of riding, the work takes a few milliseconds.
 const LARGEST_INLINE_TRACK_CHARS = 64 * 1024;
+// Reading the largest ride takes 300 MB.
+const THREAD_COUNT = 1;
 
 const threads = perServer((ctx) => {
-  const pool = createThreadPool(new URL('./worker.js', import.meta.url));
+  const pool = createThreadPool(new URL('./worker.js', import.meta.url), null, THREAD_COUNT);
   ctx.onClose(pool.close);
   return pool;
 });
