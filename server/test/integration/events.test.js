@@ -101,6 +101,11 @@ test('approving and retiring hazards changes the briefing at once, and members s
   expect(await read(rider)).toMatchObject({ isMember: false, memberCount: 1 });
 });
 
+test('a start may be given to the minute', async () => {
+  const { body } = await organiser.post('/events', eventBody({ startsAt: '2099-01-04T05:30+07:00' }));
+  expect(body.startsAt).toBe('2099-01-03T22:30:00.000Z');
+});
+
 test('an out-and-back route gets one warning for a pothole, with both its passes', async () => {
   const start = { lat: -7.8, lng: 110.37 };
   await approvedHazard(admin, offsetPoint(start, 0, 2000));
