@@ -80,6 +80,8 @@ describe('search', () => {
     ['solo', '73', 'Kota Surakarta'],
     ['tangsel', '31', 'Kota Tangerang Selatan'],
     ['purwokerto', '33', 'Purwokerto Barat'],
+    ['lombok', '31', 'Kabupaten Lombok Barat'],
+    ['cikarang', '31', 'Cikarang Barat'],
     ['Jabar', '31', 'Jawa Barat'],
     ['denp', '31', 'Kota Denpasar'],
     ['surabya', '31', 'Kota Surabaya'],

@@ -1,5 +1,5 @@
 import { answersTo, wordsOf } from '@cyclist-safety/shared/places/names';
-import { villageAt } from '@cyclist-safety/shared/places/placeTable';
+import { villageAt, withoutRank } from '@cyclist-safety/shared/places/placeTable';
 import { forEachMatch, forEachNearMatch } from '@cyclist-safety/shared/places/searchIndex';
 import { placeTable, searchIndex } from './placeData.js';
 
@@ -12,13 +12,13 @@ const AS_TYPED = {
   find: forEachMatch,
   leastLetters: 2,
   leastLettersOfPart: 2,
-  points: { whole: 100, start: 55, inner: 40 },
+  points: { whole: 100, part: 95, start: 55, inner: 40 },
 };
 const WITH_TYPO = {
   find: forEachNearMatch,
   leastLetters: 4,
   leastLettersOfPart: 6,
-  points: { whole: 50, start: 15, inner: 0 },
+  points: { whole: 50, part: 15, start: 15, inner: 0 },
 };
 
 // A district at home outranks a far city of the same name, and a village at home does not.
@@ -40,6 +40,12 @@ const KIND_WORDS = new Map(
   }).flatMap(([kind, words]) => words.map((word) => [word, kind])),
 );
 const IDLE_WORDS = new Set(['administrasi', 'adm', 'indonesia']);
+
+const COMPASS_POINT = / (Barat|Timur|Utara|Selatan|Tengah|Pusat|Tenggara|Barat Daya)$/;
+
+// An island or town such as Lombok or Cikarang has no entry of its own, only parts such as "Lombok Barat".
+const isPartOf = (text, area) =>
+  area && wordsOf(withoutRank(area.name).replace(COMPASS_POINT, '')).join('') === text;
 
 const lineageOf = (area) => (area === null ? [] : [areas[area], ...lineageOf(areas[area].parent)]);
 
@@ -75,7 +81,7 @@ function scoreReading({ kindAsked, text, surroundings }, way, regionCode, scores
     if (!surroundings.every((word) => isWithin(place === area ? areas[area].parent : area, word))) return;
     const kind = areas[place]?.kind ?? 'village';
     const score =
-      way.points[fit] +
+      way.points[fit === 'start' && isPartOf(text, areas[place]) ? 'part' : fit] +
       POINTS.kind[kind] +
       (areas[area].regionCode === regionCode ? POINTS.inRegion : 0) +
       (kind === kindAsked ? POINTS.ofKindAsked : 0) +
