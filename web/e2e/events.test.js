@@ -4,6 +4,7 @@ import { measureRoute, pointAt } from '@cyclist-safety/shared/calc/routeMeasure'
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import { expect, test } from 'vitest';
 import { approvedEvent, nextSundayAt } from '../../server/test/support/events.js';
+import { importBytes, sketchExtract, streetGrid } from '../../server/test/support/extracts.js';
 import { approvedHazard } from '../../server/test/support/hazards.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
 import * as pageTexts from '../src/pages/event/text.js';
@@ -16,8 +17,9 @@ const admin = await server.signInAdmin();
 const startingWith = (words) => new RegExp(`^${words}`);
 
 test('acceptance check 7: an event requested for 05:30 and approved shows a lights warning to a rider who joins', async () => {
+  await importBytes(server.dataDir, sketchExtract(streetGrid(3)));
   const organiser = await openPhone({
-    rider: await server.signIn(),
+    rider: await server.signIn({ regionCode: '34' }),
     path: 'events',
     timezoneId: 'America/New_York',
   });
@@ -26,6 +28,7 @@ test('acceptance check 7: an event requested for 05:30 and approved shows a ligh
   await organiser.press(t('events.requestOne'));
 
   const map = organiser.page.getByRole('group', { name: t('briefing.map') });
+  await map.getByTestId('map-streets').first().waitFor();
   const tap = (x, y) => map.click({ position: { x, y } });
   for (const spot of [
     [60, 420],
@@ -35,6 +38,7 @@ test('acceptance check 7: an event requested for 05:30 and approved shows a ligh
     await tap(...spot);
   await organiser.press(t('events.draw.undo'));
   await tap(280, 160);
+  await organiser.sees(t('events.draw.hint.noRoad'));
   await organiser.press(t('events.draw.checkpoint'), 'radio');
   await tap(280, 400);
   await organiser.sees(t('problem.farFromRoute'));
@@ -63,18 +67,28 @@ test('acceptance check 7: an event requested for 05:30 and approved shows a ligh
   await reviewer.press(t('review.approve'));
   await reviewer.sees(t('events.none.queue'));
 
-  const rider = await server.signIn();
+  const rider = await server.signIn({ regionCode: '34' });
   const member = await openPhone({ rider });
   await member.press(`1, ${t('dashboard.events')}`);
   await member.sees('Gobar Subuh');
   await member.review('events');
   await member.press(/Gobar Subuh/);
+  const startAsItAppears = member.page.waitForFunction((label) => {
+    const button = document.querySelector(`[aria-label="${label}"]`);
+    return button && { disabled: button.ariaDisabled };
+  }, t('guidance.startEvent'));
   await member.press(t('events.join'));
+  expect(await (await startAsItAppears).jsonValue()).toEqual({ disabled: 'true' });
   await member.sees(t('events.joinedToast'));
   await member.sees(t('note.lights.title'));
   await member.sees(/^05[:.]30 WIB$/);
   await member.sees(`${t('briefing.checkpoint', { number: 1 })} · Warung Bubur`);
-  expect((await rider.get('/me/events')).body.items).toMatchObject([{ isMember: true, memberCount: 2 }]);
+  const { items } = (await rider.get('/me/events')).body;
+  expect(items).toMatchObject([{ isMember: true, memberCount: 2 }]);
+
+  await admin.post(`/events/${items[0].id}/cancel`);
+  await member.press(t('common.back'));
+  await member.sees(t('events.status.cancelled'));
 });
 
 test('a briefing with 60 hazards stays short, shows what is new, and reads offline', async () => {
@@ -94,7 +108,8 @@ test('a briefing with 60 hazards stays short, shows what is new, and reads offli
     { name: 'Pasar', ...pointAt(route, 12_300) },
     { name: 'Pura', ...pointAt(route, 44_000) },
   ];
-  const reportAt = (km, type) => approvedHazard(admin, pointAt(route, km * 1000), { type });
+  const reportAt = (km, type) =>
+    approvedHazard(admin, pointAt(route, km * 1000), { type, note: `Left lane, ${km}` });
   for (let i = 1; i < 60; i++)
     await reportAt(i < 30 ? 20 + i / 5 : (i - 29) * 2, i % 9 ? 'pothole' : 'accident_prone');
   const event = await approvedEvent(admin, admin, {
@@ -122,6 +137,7 @@ test('a briefing with 60 hazards stays short, shows what is new, and reads offli
   await phone.press(new RegExp(`, ${t('briefing.new')}$`));
   const sheet = phone.page.getByRole('dialog');
   await sheet.getByText(/^km\s55 · 08[:.]05 WITA$/).waitFor();
+  await sheet.getByText('Left lane, 55').waitFor();
   await phone.press(t('briefing.next'));
   await sheet.getByText(/^km\s56 · /).waitFor();
   await phone.review('event-waypoint');

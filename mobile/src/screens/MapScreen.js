@@ -2,9 +2,9 @@ import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { Screen } from '../components/index.js';
+import { PlaceSearch } from '../components/map/PlaceSearch.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { HazardMap } from './Map/HazardMap.js';
-import { PlaceSearch } from './Map/PlaceSearch.js';
 import { TypeFilter } from './Map/TypeFilter.js';
 
 const SPANS_M = {

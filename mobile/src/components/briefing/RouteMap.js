@@ -36,7 +36,16 @@ export function RouteMap({ points, waypoints, selected, onSelect }) {
   const view = selected
     ? { center: selected, spanM: CLOSE_UP_M, viewKey: selected.id, interactive: true }
     : { fit: points };
-  return <MapView label={t('briefing.map')} {...view} {...overlays} onSelect={onSelect} style={styles.map} />;
+  return (
+    <MapView
+      withStreets
+      label={t('briefing.map')}
+      {...view}
+      {...overlays}
+      onSelect={onSelect}
+      style={styles.map}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ map: { height: 240, borderRadius: radii.tile } });

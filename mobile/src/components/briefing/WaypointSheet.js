@@ -1,7 +1,15 @@
+import { contract } from '@cyclist-safety/shared/contract';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Sheet } from '../index.js';
+import { useApiQuery } from '../../data/hooks/useApi.js';
+import { Button, Row, Sheet, Text } from '../index.js';
 import { RouteMap } from './RouteMap.js';
 import { WaypointRow } from './WaypointList.js';
+
+// It says what a pin cannot, such as the side of the road.
+function ReporterNote({ id }) {
+  const note = useApiQuery(contract.hazards.get, { params: { id } }).data?.note;
+  return note ? <Text variant="small">{note}</Text> : null;
+}
 
 /** One waypoint on the map, with steps to its neighbours along the route. */
 export function WaypointSheet({ selectedId, onClose, ...route }) {
@@ -11,12 +19,14 @@ export function WaypointSheet({ selectedId, onClose, ...route }) {
     0,
     waypoints.findIndex(({ id }) => id === selectedId),
   );
+  const waypoint = waypoints[index];
   const stepTo = (neighbour) => ({ disabled: !neighbour, onPress: () => onSelect(neighbour.id) });
 
   return (
     <Sheet title={t('briefing.route')} onClose={onClose}>
-      <WaypointRow waypoint={waypoints[index]} regionCode={regionCode} />
-      <RouteMap {...route} selected={waypoints[index]} />
+      <WaypointRow waypoint={waypoint} regionCode={regionCode} />
+      {waypoint.hazardId && <ReporterNote id={waypoint.hazardId} />}
+      <RouteMap {...route} selected={waypoint} />
       <Row gap={8}>
         <Button
           small

@@ -1,3 +1,4 @@
+import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { scaleBarOf } from '@cyclist-safety/shared/map/camera';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +26,12 @@ export function ScaleBar({ camera, size }) {
   );
 }
 
+export const StreetCredit = () => (
+  <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
+    {ROAD_DATA_CREDIT}
+  </Text>
+);
+
 export const ZoomButtons = memo(function ZoomButtons({ onZoom }) {
   const { t } = useTranslation();
   return (
@@ -38,5 +45,6 @@ export const ZoomButtons = memo(function ZoomButtons({ onZoom }) {
 const styles = StyleSheet.create({
   scale: { position: 'absolute', left: 16, bottom: 10, pointerEvents: 'none' },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+  credit: { position: 'absolute', right: 10, bottom: 0, fontSize: 10, pointerEvents: 'none' },
   zoom: { position: 'absolute', top: 12, right: 12 },
 });

@@ -5,13 +5,15 @@ import { pinBatches } from '@cyclist-safety/shared/map/pinBatches';
 import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import { MAP_FONT, PinMarks } from './PinMarks.js';
+import { Streets } from './Streets.js';
 
-const Ground = memo(function Ground({ camera, size, base, names }) {
+const Ground = memo(function Ground({ camera, size, base, names, withStreets }) {
   return (
     <>
       {Object.entries(GRID_CELLS_PX).map(([weight, cellPx]) => (
         <Path key={weight} d={gridPath(camera, size, cellPx)} stroke={base[weight]} fill="none" />
       ))}
+      {withStreets && <Streets {...{ camera, size, base }} />}
       {names.map((place) => (
         <Text
           key={place.name}
@@ -38,10 +40,18 @@ const Area = memo(function Area({ rings, camera, size, ...look }) {
   return <Path testID="map-area" d={areaPath(rings, camera, size)} {...areaStroke(look)} />;
 });
 
-export const MapDrawing = memo(function MapDrawing({ base, names, lines, areas, pins, ...view }) {
+export const MapDrawing = memo(function MapDrawing({
+  base,
+  names,
+  withStreets,
+  lines,
+  areas,
+  pins,
+  ...view
+}) {
   return (
     <Svg {...view.size}>
-      <Ground {...view} {...{ base, names }} />
+      <Ground {...view} {...{ base, names, withStreets }} />
       {areas.map(({ id, rings, color, dashed }) => (
         <Area key={id} {...view} {...{ rings, color, dashed }} />
       ))}

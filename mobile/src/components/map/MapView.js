@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tone } from '../../theme/Tone.js';
-import { ScaleBar, ZoomButtons } from './MapControls.js';
+import { ScaleBar, StreetCredit, ZoomButtons } from './MapControls.js';
 import { PlainMap } from './PlainMap.js';
 import { useCamera } from './useCamera.js';
 import { useYandexKey } from './useYandexKey.js';
@@ -22,12 +22,14 @@ const NONE = [];
  *
  * A tap on an overlay calls `onSelect(id)`, and any other `onPress(point)`. Given both, only pins are selected.
  * `onViewChange([west, south, east, north])` follows each move. Children lie over the map.
+ * `withStreets` draws the server's roads for as long as Yandex shows no tiles.
  */
 export function MapView({
   dark,
   style,
   label,
   interactive,
+  withStreets,
   fit,
   center,
   spanM,
@@ -59,7 +61,8 @@ export function MapView({
         {view.camera && (
           <>
             {yandexKey && <YandexLayer {...{ yandexKey, dark, hasTiles }} {...scene} onTiles={setHasTiles} />}
-            {!hasTiles && <PlainMap base={base} {...scene} />}
+            {!hasTiles && <PlainMap {...{ base, withStreets }} {...scene} />}
+            {!hasTiles && withStreets && <StreetCredit />}
             <ScaleBar camera={view.camera} size={size} />
             {interactive && <ZoomButtons onZoom={view.zoom} />}
           </>

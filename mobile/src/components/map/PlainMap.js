@@ -34,7 +34,7 @@ function useSheet({ camera, isHeld }, size) {
 }
 
 /** The map without Yandex: a grid, nearby place names and every overlay. */
-export function PlainMap({ view, size, overlays, base, interactive, listeners }) {
+export function PlainMap({ view, size, overlays, base, withStreets, interactive, listeners }) {
   const { sheet, transform } = useSheet(view, size);
   const gesture = useMapGesture({ view, size, overlays, interactive, ...listeners });
   const surface = useWheelAndKeys(view, interactive);
@@ -48,7 +48,7 @@ export function PlainMap({ view, size, overlays, base, interactive, listeners })
       style={[styles.surface, { backgroundColor: base.ground }, !isTouchable && styles.untouchable]}
     >
       <View aria-hidden style={[styles.sheet, styles.untouchable, sheet.size, { transform }]}>
-        <MapDrawing camera={sheet.camera} size={sheet.size} {...{ base, names }} {...overlays} />
+        <MapDrawing camera={sheet.camera} size={sheet.size} {...{ base, names, withStreets }} {...overlays} />
       </View>
       <PinTargets
         pins={overlays.pins}

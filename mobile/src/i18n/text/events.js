@@ -47,7 +47,8 @@ export const id = {
       hint: {
         start: 'Ketuk peta di titik kumpul.',
         route: 'Ketuk titik berikutnya di rute.',
-        straight: 'Jalan tidak ditemukan, jadi ruas ini lurus.',
+        noRoad: 'Jalan tidak ditemukan, jadi ruas ini lurus.',
+        noAnswer: 'Server tidak menjawab, jadi ruas ini lurus.',
         checkpoint: 'Ketuk rute di tempat rombongan berkumpul.',
       },
     },
@@ -63,7 +64,7 @@ export const id = {
       submit: 'Kirim untuk ditinjau',
     },
   },
-  dashboard: { hazards: 'Laporan bahaya', events: 'Acara ke depan', streak: 'Hari beruntun' },
+  dashboard: { hazards: 'Laporan bahaya', events: 'Agenda gowes', streak: 'Hari beruntun' },
   write: {
     events: {
       request: 'Pengajuan acara',
@@ -137,7 +138,8 @@ export const en = {
       hint: {
         start: 'Tap the map at the meeting point.',
         route: 'Tap the next point of the route.',
-        straight: 'No road was found, so this leg is straight.',
+        noRoad: 'No road was found, so this leg is straight.',
+        noAnswer: 'The server did not answer, so this leg is straight.',
         checkpoint: 'Tap the route where the group regroups.',
       },
     },

@@ -6,7 +6,10 @@ import { Button, toast } from '../../components/index.js';
 import { useApiMutation } from '../../data/hooks/useApi.js';
 import { useRider } from '../../data/hooks/useRider.js';
 import { eventJoin } from '../../data/writes/events.js';
+import { useSettled } from '../../hooks/useSettled.js';
 import { useStartGuidedRide } from '../../hooks/useStartGuidedRide.js';
+
+const SECOND_PRESS_MS = 1000;
 
 function Review({ event }) {
   const navigation = useNavigation();
@@ -31,18 +34,21 @@ function Join({ event }) {
   return <Button label={t('events.join')} onPress={join} />;
 }
 
-function StartRide({ event: { id, routePolyline, turns, warnings, checkpoints } }) {
+function StartRide({ event: { id, routePolyline, turns, warnings, checkpoints }, disabled }) {
   const { t } = useTranslation();
   const start = useStartGuidedRide();
   return (
     <Button
       label={t('guidance.startEvent')}
+      disabled={disabled}
       onPress={() => start({ eventId: id, polyline: routePolyline, turns, warnings, checkpoints })}
     />
   );
 }
 
 export function MainAction({ event }) {
+  // Start takes the place of Join, where an impatient second press must not begin a recording.
+  const wasMember = useSettled(event.isMember, SECOND_PRESS_MS);
   if (event.status === 'pending') return <Review event={event} />;
-  return event.isMember ? <StartRide event={event} /> : <Join event={event} />;
+  return event.isMember ? <StartRide event={event} disabled={!wasMember} /> : <Join event={event} />;
 }

@@ -7,6 +7,7 @@ import { Button, Card, EmptyState, PagedList, Tag, Text } from '../../components
 import { ownEventsRead } from '../../data/eventReads.js';
 import { useApiList, useApiQuery } from '../../data/hooks/useApi.js';
 import { usePendingWrites } from '../../data/hooks/usePendingWrites.js';
+import { useRider } from '../../data/hooks/useRider.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { eventRequestWrite } from '../../data/writes/events.js';
 
@@ -34,13 +35,29 @@ const renderEvent = (event) =>
   event.status ? <EventCard event={event} /> : <UnsentRequest title={event.title} />;
 
 export function UpcomingEvents({ header }) {
+  const user = useUser();
   const list = useApiList(
     contract.events.upcoming,
-    { query: { regionCode: useUser().regionCode } },
+    { query: { regionCode: user.regionCode } },
     { staleTime: 0 },
   );
+  const now = useRider().device.clock.now();
+  // A cancelled ride leaves the region's list, but whoever joined it must not turn up.
+  const calledOff = (useApiQuery(...ownEventsRead).data?.items ?? []).filter(
+    ({ id, status, requesterId, startsAt }) =>
+      status === 'cancelled' &&
+      requesterId !== user.id &&
+      Date.parse(startsAt) > now &&
+      !list.items.some((event) => event.id === id),
+  );
   return (
-    <PagedList list={list} header={header} renderItem={renderEvent} empty={<NoEvents list="upcoming" />} />
+    <PagedList
+      list={list}
+      items={[...calledOff, ...list.items]}
+      header={header}
+      renderItem={renderEvent}
+      empty={<NoEvents list="upcoming" />}
+    />
   );
 }
 

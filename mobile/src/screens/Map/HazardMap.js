@@ -7,12 +7,12 @@ import { Button } from '../../components/index.js';
 import { nameHazard } from '../../components/map/HazardFacts.js';
 import { LocateButton } from '../../components/map/LocateButton.js';
 import { MapView } from '../../components/map/MapView.js';
+import { middleOf, snapOutward } from '../../components/map/viewBox.js';
 import { useHazardsIn } from '../../data/hooks/useHazards.js';
 import { haptics } from '../../device/haptics.js';
 import { colors, gutter, layout } from '../../theme/index.js';
 import { HazardSheet } from './HazardSheet.js';
 import { MapStatus } from './MapStatus.js';
-import { middleOf, snapOutward } from './viewBox.js';
 
 function placePin(t, { kind, name, lat, lng }) {
   const look =
@@ -41,6 +41,7 @@ export function HazardMap({ type, place, onLocated, onReport, ...framing }) {
   return (
     <MapView
       interactive
+      withStreets
       label={t('hazardMap.label')}
       onViewChange={setViewBox}
       onSelect={setSelectedId}

@@ -72,6 +72,7 @@ export function ReportHazardScreen({ navigation, route: { params } }) {
       <Stack gap={6}>
         <MapView
           interactive
+          withStreets
           label={t('hazardReport.where')}
           {...framing}
           spanM={SPAN_M}

@@ -7,14 +7,16 @@ import { StyleSheet } from 'react-native';
 import { byImportance } from '../../components/briefing/digest.js';
 import { pinOf } from '../../components/briefing/waypointLooks.js';
 import { Button, ChipChoice, IconButton, Row, Screen, Stack, Text } from '../../components/index.js';
+import { LocateButton } from '../../components/map/LocateButton.js';
 import { MapView } from '../../components/map/MapView.js';
+import { PlaceSearch } from '../../components/map/PlaceSearch.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { describeNote } from '../../i18n/describeNote.js';
 import { colors } from '../../theme/index.js';
-import { PlaceSearch } from '../Map/PlaceSearch.js';
 
 const CITY_SPAN_M = 12_000;
+const DISTRICT_SPAN_M = 4000;
 
 function overlaysOf({ taps, points, checkpoints }, warnings) {
   const hazards = hazardOverlays(warnings.filter(({ code }) => code === 'hazard'));
@@ -42,12 +44,8 @@ function Progress({ drawing, briefing, tool }) {
     briefing &&
       (worst ? t('events.draw.warnings', { count: briefing.warnings.length }) : t('briefing.noHazards')),
   ];
-  const hint =
-    drawing.taps.length === 0
-      ? 'start'
-      : tool === 'route' && drawing.taps.at(-1).isStraight
-        ? 'straight'
-        : tool;
+  const lastTap = drawing.taps.at(-1);
+  const hint = lastTap ? (tool === 'route' && lastTap.straightBecause) || tool : 'start';
   return (
     <Stack gap={0} aria-live="polite" style={styles.progress}>
       <Text variant="strong">{facts.filter(Boolean).join(' · ')}</Text>
@@ -75,6 +73,7 @@ export function DrawStep({ drawing, preview, onDone }) {
   const [view, setView] = useState(
     hasLine ? { fit: drawing.points } : { center: region, spanM: CITY_SPAN_M },
   );
+  const lookAt = (center) => setView({ center, spanM: DISTRICT_SPAN_M, viewKey: Date.now() });
   const briefing = hasLine ? preview?.data : null;
   const tools = ['route', 'checkpoint'].map((value) => ({
     value,
@@ -101,15 +100,18 @@ export function DrawStep({ drawing, preview, onDone }) {
 
   return (
     <Screen scroll={false} title={t('events.draw.title')} footer={footer}>
-      <PlaceSearch onPick={(center) => setView({ center, spanM: CITY_SPAN_M / 2, viewKey: Date.now() })}>
+      <PlaceSearch onPick={lookAt}>
         <MapView
           interactive
+          withStreets
           label={t('briefing.map')}
           {...view}
           {...overlaysOf(drawing, briefing?.warnings ?? [])}
           onPress={tool === 'route' || !hasLine ? drawing.extendTo : drawing.addCheckpoint}
           style={styles.map}
-        />
+        >
+          <LocateButton label={t('map.locate')} onLocated={lookAt} />
+        </MapView>
       </PlaceSearch>
     </Screen>
   );

@@ -50,6 +50,11 @@ export function StartFields({ form, zone }) {
           </Stack>
         ))}
       </Row>
+      {!Number.isNaN(day) && (
+        <Text variant="small" color="muted">
+          {format.longDate(day, zone)}
+        </Text>
+      )}
       {error && (
         <Text variant="small" color="danger" role="alert">
           {error}

@@ -7,9 +7,11 @@ import { contract } from '@cyclist-safety/shared/contract';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/index.js';
+import { isRefusal } from '../../data/client.js';
 import { useRider } from '../../data/hooks/useRider.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { newId } from '../../lib/newId.js';
+import { withoutOvershoot } from './withoutOvershoot.js';
 
 // A fingertip covers about this much of a map that shows a whole city.
 const FARTHEST_TAP_M = 1500;
@@ -57,9 +59,11 @@ export function useDrawing() {
     const from = shape.taps.at(-1);
     const amend = add(point);
     if (!from) return amend({ regionCode: (await device.places.nearest(point))?.regionCode });
-    const waypoints = [from, point].map(({ lat, lng }) => ({ lat, lng }));
-    const directions = await api(contract.planner.directions, { body: { waypoints } }).catch(() => null);
-    amend(directions ? { leg: decodePolyline(directions.polyline) } : { isStraight: true });
+    const waypoints = [from.leg?.at(-1) ?? from, point].map(({ lat, lng }) => ({ lat, lng }));
+    await api(contract.planner.directions, { body: { waypoints } }).then(
+      ({ polyline }) => amend({ leg: withoutOvershoot(decodePolyline(polyline)) }),
+      (error) => amend({ straightBecause: isRefusal(error) ? 'noRoad' : 'noAnswer' }),
+    );
   }
 
   async function addCheckpoint(point) {

@@ -85,9 +85,13 @@ const runPath = (run) => `M${run.map(({ x, y }) => `${tenths(x)} ${tenths(y)}`).
 /** SVG path data for a line of `{lat, lng}`. */
 export const linePath = (points, camera, size) => visibleRuns(points, camera, size).map(runPath).join('');
 
+/** SVG path data for all of many lines, whether the camera sees them or not. */
+export const uncutPath = (lines, camera, size) =>
+  lines.map((points) => runPath(points.map((point) => toScreen(camera, size, point)))).join('');
+
 /** SVG path data for rings of `{lat, lng}`, to be filled by the even-odd rule. */
 export const areaPath = (rings, camera, size) =>
-  rings.map((ring) => `${runPath(ring.map((point) => toScreen(camera, size, point)))}Z`).join('');
+  rings.map((ring) => `${uncutPath([ring], camera, size)}Z`).join('');
 
 /** SVG path data for a grid that is fixed to the ground, with cells of `leastPx` to twice that. */
 export function gridPath({ x, y, scale }, { width, height }, leastPx) {

@@ -7,8 +7,22 @@ export const GRID_CELLS_PX = { fine: 24, bold: 96 };
 
 /** The map's own base, for when Yandex has no tiles to show. */
 export const MAP_BASES = {
-  light: { ground: '#EEF1F5', fine: '#E6EAF0', bold: '#D8DEE8', name: '#5F6675' },
-  dark: { ground: '#111318', fine: '#181B22', bold: '#242832', name: '#8B91A0' },
+  light: {
+    ground: '#EEF1F5',
+    fine: '#E6EAF0',
+    bold: '#D8DEE8',
+    minor: '#D8DEE8',
+    major: '#CDD4E0',
+    name: '#4A5160',
+  },
+  dark: {
+    ground: '#111318',
+    fine: '#181B22',
+    bold: '#242832',
+    minor: '#2C313D',
+    major: '#3D4352',
+    name: '#8B91A0',
+  },
 };
 
 const PAPER = '#FFFFFF';

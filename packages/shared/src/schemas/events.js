@@ -45,6 +45,7 @@ const note = z.looseObject({
 export const briefing = z.object({
   lengthM: z.int(),
   regionCode: z.string().nullable(),
+  startPlace: z.string().nullable(),
   warnings: z.array(note),
   etiquette: z.array(note),
   plan: z.object({

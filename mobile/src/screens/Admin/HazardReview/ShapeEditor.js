@@ -38,6 +38,7 @@ export function ShapeEditor({ hazard, onDecide }) {
     <>
       <MapView
         interactive
+        withStreets
         label={t('hazardReport.where')}
         {...(reported.type === 'Point'
           ? { center: anchorOf(reported), spanM: POINT_SPAN_M }
