@@ -14,7 +14,10 @@ const KEYCHAIN_WAIT_MS = 5000;
 export function createTokens({ keychain, clock, call, userId, onExpiry }) {
   let tokens = null;
   let isUnsaved = false;
+  let isExpired = false;
   let refreshing = null;
+
+  const setExpired = (value) => onExpiry((isExpired = value));
 
   const store = (pair) =>
     waitAtMost(
@@ -31,7 +34,7 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
     tokens = { accessToken, refreshToken };
     isUnsaved = true;
     await save();
-    onExpiry(false);
+    setExpired(false);
   }
 
   async function current() {
@@ -39,7 +42,7 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
     if (tokens) return tokens;
     const stored = await waitAtMost(clock, KEYCHAIN_WAIT_MS, keychain.read().then(deserialise));
     if (stored?.userId === userId) tokens ??= stored;
-    onExpiry(!tokens);
+    setExpired(!tokens);
     if (!tokens) throw new ApiError(401, 'unauthorized', 'Sign in again');
     return tokens;
   }
@@ -55,9 +58,9 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
       }
       if (!isStillHeld()) return;
       tokens = renewed;
-      onExpiry(false);
+      setExpired(false);
     } catch (error) {
-      if (error.status === 401 && isStillHeld()) onExpiry(true);
+      if (error.status === 401 && isStillHeld()) setExpired(true);
       throw error;
     }
   }
@@ -79,7 +82,12 @@ export function createTokens({ keychain, clock, call, userId, onExpiry }) {
   return {
     adopt,
     withToken,
-    api: (endpoint, input) => withToken((accessToken) => call(endpoint, { ...input, accessToken })),
+    async api(endpoint, input) {
+      const reply = await withToken((accessToken) => call(endpoint, { ...input, accessToken }));
+      // A server that refused good tokens for a while takes them again.
+      if (isExpired && endpoint.access === 'rider') setExpired(false);
+      return reply;
+    },
     async revoke() {
       const spent = await current().catch(() => null);
       tokens = null;
