@@ -72,7 +72,7 @@ test('the printed addresses and code sign in as a rider with sample content, and
 });
 
 test('delay holds a call until its time is up or the switch moves', async () => {
-  await guest.put('/standin/fault/delay?ms=600000&only=rides');
+  await guest.put('/standin/fault/delay?ms=60000&only=rides');
   const held = statusOf('/rides');
   expect(await Promise.race([held, rider.get('/routes').then(() => 'overtaken')])).toBe('overtaken');
   await guest.put('/standin/fault/delay?ms=1');

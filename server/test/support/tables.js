@@ -24,7 +24,7 @@ export async function saveTables(db) {
   const tables = (await listTables(db)).filter((table) => !table.startsWith('job'));
   for (const table of tables) await db.query(`CREATE TABLE saved.${table} AS TABLE ${table}`);
   // `xmin` is the transaction that wrote a row, so only what has changed since the last time is touched.
-  const removals = tables.map((table) => `DELETE FROM ${table} WHERE xmin::text::bigint > since;`).reverse();
+  const removals = tables.map((table) => `DELETE FROM ${table} WHERE xmin::text::bigint > since;`);
   const refills = tables.map(
     (table) => `IF (SELECT count(*) FROM ${table}) < (SELECT count(*) FROM saved.${table}) THEN
       INSERT INTO ${table} OVERRIDING SYSTEM VALUE
