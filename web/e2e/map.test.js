@@ -73,7 +73,7 @@ test('acceptance check 5: a report is invisible to a second account until an adm
   const budi = await openPhone({ rider: await server.signIn(), path: 'map' });
   await budi.sees(t('hazardMap.none'));
 
-  const desk = await openPhone({ rider: admin, path: 'admin?section=hazards' });
+  const desk = await openPhone({ rider: admin, path: 'admin' });
   const decide = (type, action) =>
     mapOf(desk, nameOf(named(type)))
       .getByRole('button', { name: action, exact: true })

@@ -142,6 +142,7 @@ test('a Story is posted offline, watched, reported, removed, and the rest expire
 
   const desk = await openPhone({ rider: admin, path: 'settings', viewport: { width: 1280, height: 800 } });
   await desk.press(`${t('admin.title')}, ${t('admin.hint')}`);
+  await desk.press(t('admin.section.reports'), 'radio');
   await desk.page.getByRole('img', { name: t('stories.photoBy', { name: 'Sari Dewi' }) }).waitFor();
   await desk.sees('Minta transfer dulu');
   await desk.review('admin-reports');

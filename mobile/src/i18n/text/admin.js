@@ -12,6 +12,6 @@ export const en = {
     title: 'Admin',
     hint: 'Review submissions and edit lessons',
     onlyAdmins: 'For admins only',
-    section: { reports: 'Reports', hazards: 'Hazards', events: 'Events', lessons: 'Lessons' },
+    section: { reports: 'Abuse', hazards: 'Hazards', events: 'Events', lessons: 'Lessons' },
   },
 };
