@@ -2,7 +2,7 @@
 export default {
   workspaces: {
     '.': {
-      entry: ['bench/*.js', 'scripts/*.js', 'server/**/worker.js'],
+      entry: ['bench/*.js', 'scripts/*.js', 'server/**/worker.js', 'server/test/releases/capture.js'],
       project: ['{bench,bin,scripts,server}/**/*.js'],
       // Only their data files are read.
       ignoreDependencies: ['geografis', 'idn-area-data'],

@@ -7,6 +7,8 @@ const project = (name, include, options) => ({
     exclude: ['**/node_modules/**', '**/*.phone.test.js'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // Only test files need Vite. Node loads the rest sooner, and runs it faster.
+    server: { deps: { external: [/(?<!\.test)\.js$/] } },
     expect: { poll: { timeout: 20_000 } },
     ...options,
   },

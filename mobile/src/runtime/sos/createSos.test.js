@@ -218,8 +218,12 @@ describe('delivery', () => {
 
   test('makes one event and one notice when the app dies during the call and restarts offline', async () => {
     const app = await openApp();
+    // The socket would bring the acknowledgement that this test withholds.
+    app.device.openSocket = () => ({ close() {} });
+    app.rider().push.register();
     await new Promise((arrived) => {
-      app.wire.send = (request) => app.wire.direct(request).then(arrived).then(hang);
+      app.wire.send = (request) =>
+        request.url === '/sos' ? app.wire.direct(request).then(arrived).then(hang) : hang();
       app.raise();
     });
     app.network.set(false);
