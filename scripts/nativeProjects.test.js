@@ -40,6 +40,17 @@ test("Notifee's three-minute service is replaced by a location service", () => {
   });
 });
 
+test("Notifee's request for exact alarms is taken out", () => {
+  expect(elements('uses-permission')).toContainEqual({
+    'android:name': 'android.permission.SCHEDULE_EXACT_ALARM',
+    'tools:node': 'remove',
+  });
+});
+
+test('Notifee is the release whose inner service LockScreenModule.kt addresses', () => {
+  expect(JSON.parse(read('package.json')).dependencies['@notifee/react-native']).toBe('9.1.8');
+});
+
 test('no screen opens over the lock screen', () => {
   expect(elements('activity').map((activity) => activity['android:showWhenLocked'])).toEqual([undefined]);
 });

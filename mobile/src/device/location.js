@@ -45,7 +45,10 @@ export const location = {
   /** Only the first watcher's options count, so `runtime/locator.js` keeps the only one. */
   watch(onFix, onError, { ask }) {
     const options = { ...EVERY_SECOND, showLocationDialog: ask };
-    const id = Geolocation.watchPosition((position) => onFix(toFix(position)), onError, options);
+    // iOS calls a lost signal an error, and keeps trying. Stopping its watcher with the screen off would suspend
+    // the app, and the safety check with it.
+    const onFailure = IS_IOS ? null : onError;
+    const id = Geolocation.watchPosition((position) => onFix(toFix(position)), onFailure, options);
     return () => Geolocation.clearWatch(id);
   },
   /** A fix or null. With `ask`, Android may offer to switch location on. */

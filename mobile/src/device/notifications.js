@@ -7,9 +7,10 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
 import { i18n } from '../i18n/index.js';
+import { reportFault } from '../lib/reportFault.js';
 
 const START_UP_MS = 10_000;
 const CHANNELS = {
@@ -33,6 +34,7 @@ const listeners = new Set();
 const earlyPresses = [];
 const categories = new Map();
 const serviceTasks = [];
+let ongoingNotice = null;
 const loadedAt = Date.now();
 const isStartingUp = () => Math.abs(Date.now() - loadedAt) < START_UP_MS;
 
@@ -46,10 +48,21 @@ async function deliver({ type, detail }) {
   await new Promise((resolve) => setTimeout(resolve, START_UP_MS));
 }
 
+async function freeButtonsFromLock({ id, title, body, actions = [] }, channelId) {
+  if (Platform.OS !== 'android' || actions.every((action) => action.opensApp)) return;
+  await NativeModules.LockScreen.replace(id, channelId, title, body, actions);
+}
+
+// Android runs JavaScript timers in the background only while this is pending.
+async function runService() {
+  if (!ongoingNotice) return;
+  freeButtonsFromLock(ongoingNotice, 'ongoing').catch(reportFault);
+  await new Promise((resolve) => serviceTasks.push(resolve));
+}
+
 notifee.onForegroundEvent(deliver);
 notifee.onBackgroundEvent(deliver);
-// Android runs JavaScript timers in the background only while this promise is pending.
-notifee.registerForegroundService(() => new Promise((resolve) => serviceTasks.push(resolve)));
+notifee.registerForegroundService(runService);
 
 // Android reads a notification's text as HTML.
 const asText = (text = '') =>
@@ -106,7 +119,10 @@ export const notifications = {
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
 
   /** Takes `{id, title, body, actions: [{id, title, opensApp}]}`. `urgent` pops up, and `alarm` adds a siren. */
-  show: async (notice) => void (await notifee.displayNotification(await buildAlert(notice))),
+  async show(notice) {
+    await notifee.displayNotification(await buildAlert(notice));
+    if (notice.alarm) await freeButtonsFromLock(notice, 'alarm');
+  },
   /** The system shows it at `time` even if the app has died. Scheduling the same id again moves it. */
   async schedule(notice, time) {
     await notifee.createTriggerNotification(await buildAlert(notice), {
@@ -126,6 +142,8 @@ export const notifications = {
 
   /** Starts or rewords the notification that keeps location running with the screen off. */
   async showOngoing(notice) {
+    ongoingNotice = notice;
+    if (serviceTasks.length > 0) return freeButtonsFromLock(notice, 'ongoing');
     await notifee.displayNotification(
       await build(notice, 'ongoing', {
         asForegroundService: true,
@@ -137,6 +155,7 @@ export const notifications = {
     );
   },
   async endOngoing(id) {
+    ongoingNotice = null;
     await notifee.stopForegroundService();
     serviceTasks.splice(0).forEach((end) => end());
     await notifee.cancelNotification(id);

@@ -5,13 +5,26 @@ import { generateRide } from '../../../packages/shared/test/generatedRides.js';
 import { startSignedIn } from '../../test/phone/startSignedIn.js';
 import { notifications } from '../device/notifications.js';
 
-const { NotifeeApiModule: notifee, RNFusedLocation: receiver, WakeLock } = NativeModules;
+// The adapter notes when it was loaded, and a busy machine can take many seconds over the other imports.
+jest.mock('../device/notifications.js', () => {
+  const adapter = jest.requireActual('../device/notifications.js');
+  return { ...adapter, loadedAt: Date.now() };
+});
+
+const { NotifeeApiModule: notifee, RNFusedLocation: receiver, LockScreen, WakeLock } = NativeModules;
 const IS_ANDROID = Platform.OS === 'android';
-const LOADED_AT = Date.now();
+const LOADED_AT = jest.requireMock('../device/notifications.js').loadedAt;
 const headlessTasks = new Map(AppRegistry.registerHeadlessTask.mock.calls);
 
 const shown = (id) =>
   notifee.displayNotification.mock.calls.map(([each]) => each).filter((each) => each.id === id);
+
+const replaced = (id) =>
+  LockScreen.replace.mock.calls
+    .filter(([each]) => each === id)
+    .map(([, , , body, actions]) => ({ body, actions }));
+
+const runService = () => headlessTasks.get('app.notifee.foreground-service-headless-task')()({});
 
 const cancelled = () =>
   [notifee.cancelNotification, notifee.cancelAllNotificationsWithIds].flatMap(({ mock }) =>
@@ -56,14 +69,17 @@ async function pressInBackground(notification, id) {
 }
 
 /** A notification's actions as `[title, id, whether it needs the phone unlocked]`. */
-function actionsOf({ android, ios }) {
-  if (IS_ANDROID)
-    return android.actions.map(({ title, pressAction }) => [
-      title,
-      pressAction.id,
-      'launchActivity' in pressAction,
-    ]);
-  const category = notifee.setNotificationCategories.mock.lastCall[0].find(({ id }) => id === ios.categoryId);
+function actionsOf({ id, android, ios }) {
+  if (IS_ANDROID) {
+    const isFreed = (actionId) =>
+      replaced(id)
+        .at(-1)
+        ?.actions.some((action) => action.id === actionId);
+    return android.actions.map(({ title, pressAction }) => [title, pressAction.id, !isFreed(pressAction.id)]);
+  }
+  const category = notifee.setNotificationCategories.mock.lastCall[0].find(
+    (each) => each.id === ios.categoryId,
+  );
   return category.actions.map((action) => [action.title, action.id, action.foreground]);
 }
 
@@ -82,7 +98,7 @@ test('acceptance check 2: 2 km with the screen locked keeps the notification, an
     ],
   ]);
   const serviceEnded = jest.fn();
-  if (IS_ANDROID) headlessTasks.get('app.notifee.foreground-service-headless-task')()({}).then(serviceEnded);
+  if (IS_ANDROID) runService().then(serviceEnded);
 
   await ride(generateRide([[400, 5]], { driftM: 3, scatterM: 1, strayShare: 0.01 }));
   const service = {
@@ -95,7 +111,7 @@ test('acceptance check 2: 2 km with the screen locked keeps the notification, an
       IS_ANDROID ? { android: service } : { ios: { interruptionLevel: 'passive' } },
     );
   }
-  expect(shown('ongoing').at(-1).body).toMatch(/^(1\.9|2\.0) km · 6 min$/);
+  expect((IS_ANDROID ? replaced : shown)('ongoing').at(-1).body).toMatch(/^(1\.9|2\.0) km · 6 min$/);
   expect(notifee.createTriggerNotification.mock.lastCall[1].timestamp).toBeGreaterThan(Date.now() + 59_000);
   expect(WakeLock.acquire).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
   const endings = [
@@ -137,9 +153,19 @@ test('a locked phone sounds the prompt, takes "I\'m fine", and otherwise keeps t
 
 test("SOS on the ride's notification works without unlocking", async () => {
   await startAndLock();
+  if (IS_ANDROID) runService();
+  expect(actionsOf(shown('ongoing')[0])).toEqual([['SOS', 'raiseSos', false]]);
   await ride(generateRide([[3, 0]]));
-  await pressInBackground(shown('ongoing')[0], actionsOf(shown('ongoing')[0])[0][1]);
+  await pressInBackground(shown('ongoing')[0], 'raiseSos');
   expect(core.store.getState().sos.open).toMatchObject({ trigger: 'button', lat: -6.1754, lng: 106.8272 });
+});
+
+test('a location error restarts the watcher only on Android, since a locked iPhone would lose it for good', async () => {
+  await startAndLock();
+  DeviceEventEmitter.emit('geolocationError', { code: 2 });
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(receiver.stopObserving).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
+  expect(receiver.startObserving).toHaveBeenCalledTimes(IS_ANDROID ? 2 : 1);
 });
 
 test('a press that starts the app reaches managers that listen only later', async () => {

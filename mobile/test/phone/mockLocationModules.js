@@ -29,6 +29,7 @@ NativeModules.NotifeeApiModule = {
 
 jest.spyOn(AppRegistry, 'registerHeadlessTask');
 
+NativeModules.LockScreen = nativeModule('replace');
 NativeModules.WakeLock = nativeModule('acquire', 'release');
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
