@@ -52,6 +52,23 @@ describe.each([
   );
 });
 
+/** Legs of 60 m, to and fro, that climb by `climbShare` of their length and are joined by steps of `stepM`. */
+const sharpTurns = (climbShare, stepM) => (alongM) => {
+  const [leg, intoM] = [Math.floor(alongM / (60 + stepM)), alongM % (60 + stepM)];
+  const legM = Math.min(intoM, 60);
+  const northM = (leg * 60 + legM) * climbShare + leg * stepM + intoM - legM;
+  return [(leg % 2 ? 60 - legM : legM) * Math.sqrt(1 - climbShare ** 2), northM];
+};
+
+test.each([
+  ['zigzags', sharpTurns(0.2, 0)],
+  ['square switchbacks', sharpTurns(0, 10)],
+  ['hairpins of 8 m radius', switchbacks(60, 8)],
+])('the corners of %s are not cut', (_, shape) => {
+  for (const scatterM of [0.05, 1, 2])
+    expect(errorOf(generateRide([[900, 5]], { shape, scatterM }), 4500)).toBeLessThan(0.025);
+});
+
 test('a clean track keeps every point', () => {
   expect(summariseTrack(twoKm())).toEqual({
     points: twoKm(),
@@ -176,11 +193,11 @@ test.each([{}, { driftM: 3 }, { scatterM: 3, hasSpeed: false }])(
   },
 );
 
-test.each([{ driftM: 3 }, { scatterM: 3 }])(
+test.each([{ driftM: 3 }, { scatterM: 3 }, { driftM: 3, everySec: 5, accuracyM: null }])(
   'a still phone with %j and three 40 m jumps adds under 50 m',
   (noise) => {
     for (let seed = 0; seed < 20; seed++) {
-      const fixes = generateRide([[400, 0]], { ...noise, seed, hasSpeed: seed % 2 });
+      const fixes = generateRide([[400 * (noise.everySec ?? 1), 0]], { ...noise, seed, hasSpeed: seed % 2 });
       expect(summariseTrack(moved(fixes, (index) => index % 110 === 100, 40)).distanceM).toBeLessThan(50);
     }
   },

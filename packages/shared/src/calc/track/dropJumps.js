@@ -2,6 +2,8 @@ import { secondsBetween, speedBetween } from '../fix.js';
 import { haversineM } from '../geo.js';
 
 const MIN_DETOUR_M = 30;
+const LONGEST_STRAY_DETOUR_M = 200;
+const RESTING_STEP_M = 12;
 const SUDDEN_FACTOR = 2;
 const CRUISING_SPEED_MS = 8;
 const FASTEST_U_TURN_MS = 12;
@@ -20,8 +22,10 @@ export function dropJumps(next) {
     const usualSpeed = earlier
       ? Math.min(speedBetween(earlier, before), FASTEST_U_TURN_MS)
       : CRUISING_SPEED_MS;
+    const wasResting = earlier && haversineM(earlier, before) < RESTING_STEP_M;
     // Without an accuracy it may be a drawn or thinned track, in which a whole side trip is one point.
-    return held.accuracyM == null ? isSudden(speed, usualSpeed) : speed > SUDDEN_FACTOR * usualSpeed;
+    const mayBeDrawn = held.accuracyM == null && !(wasResting && viaM < LONGEST_STRAY_DETOUR_M);
+    return mayBeDrawn ? isSudden(speed, usualSpeed) : speed > SUDDEN_FACTOR * usualSpeed;
   }
 
   return {

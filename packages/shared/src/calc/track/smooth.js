@@ -9,9 +9,13 @@ const MAX_REACH_FIXES = 8;
 const MAX_REACH_M = 23;
 const SPEED_FIXES = 4;
 const MAX_SHIFT_SCATTERS = 3;
+const CORNER_SCATTERS = 4;
 const REACH_FACTOR = 3.5;
 // Noise of deviation s makes successive steps differ by a median of 0.6745 * sqrt(6) * s.
 const STEP_CHANGE_PER_SCATTER = 1.65;
+
+const dot = (a, b) => a.reduce((sum, value, i) => sum + value * b[i], 0);
+const mean = (values) => values.reduce((sum, value) => sum + value) / values.length;
 
 /** How far a step differs from the one before, along the direction of travel. A steady bend gives 0. */
 function stepChangeM(earlier, before, fix) {
@@ -20,17 +24,34 @@ function stepChangeM(earlier, before, fix) {
   return speed && (squares / (2 * speed)) * secondsBetween(before, fix);
 }
 
-/** Where a least-squares parabola in time puts `fix`. Unlike an average, a parabola does not cut bends. */
-function fitParabola(fix, neighbours) {
+/**
+ * The least-squares fit of a steady motion plus `bend(seconds)`. Gives the `place` where that puts `fix`, and by
+ * how many square metres the bend fits better than a straight line.
+ */
+function fitBend(fix, neighbours, bend) {
   const times = neighbours.map((each) => secondsBetween(fix, each));
-  const [s1, s2, s3, s4] = [1, 2, 3, 4].map((power) => times.reduce((sum, time) => sum + time ** power, 0));
-  const weights = times.map(
-    (time) => s2 * s4 - s3 * s3 + (s2 * s3 - s1 * s4) * time + (s1 * s3 - s2 * s2) * time * time,
-  );
-  const total = weights.reduce((sum, weight) => sum + weight);
-  const fit = (axis) =>
-    fix[axis] + neighbours.reduce((sum, each, i) => sum + weights[i] * (each[axis] - fix[axis]), 0) / total;
-  return { lat: fit('lat'), lng: fit('lng') };
+  const middleSec = mean(times);
+  const along = times.map((time) => time - middleSec);
+  const bends = times.map(bend);
+  const [meanBend, lean] = [mean(bends), dot(bends, along) / dot(along, along)];
+  const curveAt = (time) => bend(time) - meanBend - lean * (time - middleSec);
+  const curve = times.map(curveAt);
+  const curveSize = dot(curve, curve);
+  const [place, bent] = [{}, {}];
+  for (const axis of ['lat', 'lng']) {
+    const offsets = neighbours.map((each) => each[axis] - fix[axis]);
+    const [slope, depth] = [dot(offsets, along) / dot(along, along), dot(offsets, curve) / curveSize];
+    place[axis] = fix[axis] + mean(offsets) - slope * middleSec + depth * curveAt(0);
+    bent[axis] = fix[axis] + depth;
+  }
+  return { place, gainM2: haversineM(fix, bent) ** 2 * curveSize };
+}
+
+/** Unlike an average, a parabola does not cut bends. It would cut a sharp corner, which two straight legs fit better. */
+function fitPlace(fix, neighbours, scatterM) {
+  const [arc, corner] = [(time) => time * time, Math.abs].map((bend) => fitBend(fix, neighbours, bend));
+  const isCorner = corner.gainM2 > Math.max(arc.gainM2, (CORNER_SCATTERS * scatterM) ** 2);
+  return isCorner ? corner.place : arc.place;
 }
 
 /**
@@ -53,7 +74,7 @@ export function smooth(next) {
       Math.min(room, wanted, MAX_REACH_M / (speed * secondsBetween(fix, fixes[index + 1]))),
     );
     if (reach < 2) return fix;
-    const fitted = fitParabola(fix, fixes.slice(index - reach, index + reach + 1));
+    const fitted = fitPlace(fix, fixes.slice(index - reach, index + reach + 1), scatterM);
     // A larger shift than noise can explain would be the rounding of a real corner.
     const share = Math.min(1, (MAX_SHIFT_SCATTERS * scatterM) / haversineM(fix, fitted));
     const shift = (axis) => Number((fix[axis] + (fitted[axis] - fix[axis]) * share).toFixed(7));

@@ -18,13 +18,19 @@ const GAP_SEC = 30;
 const GAP_M = 50;
 const GAP_INTERVALS = 5;
 
-/** The fix that lengthens a stride most, if that is by more than noise and leaves it within `reachM`. */
-function cornerOf(path, scatterM, reachM) {
+/** The fixes that lengthen a stride most, if that is by more than noise and leaves it within `reachM`. */
+function cornersOf(path, scatterM, reachM) {
   const [from, to] = [path[0], path.at(-1)];
   const viasM = path.map((fix) => haversineM(from, fix) + haversineM(fix, to));
   const longestM = viasM.reduce((a, b) => Math.max(a, b));
   const isCorner = longestM - viasM[0] > CORNER_DETOUR_M + scatterM / 2 && longestM <= reachM + scatterM;
-  return isCorner ? [path[viasM.indexOf(longestM)]] : [];
+  if (!isCorner) return [];
+  const index = viasM.indexOf(longestM);
+  if (secondsBetween(from, to) > SLOW_STRIDE_SEC) return [path[index]];
+  const [before, after] = [path.slice(0, index + 1), path.slice(index)].map((leg) =>
+    cornersOf(leg, scatterM, reachM),
+  );
+  return [...before, path[index], ...after];
 }
 
 /** The two ends of a silence that fills most of a stride: many devices send nothing while they stand. */
@@ -77,7 +83,7 @@ export function stride(next) {
     const isSlow = secondsBetween(anchor, fix) > SLOW_STRIDE_SEC;
     const isDirect = () => pathLengthM(path) <= CLEAN_MAX_WINDING * haversineM(anchor, fix);
     if (scatterM <= CLEAN_SCATTER_M && (!isSlow || isDirect())) return between;
-    return (isSlow && (silentStop(path) ?? stopAmong(between))) || cornerOf(path, scatterM, reachM());
+    return (isSlow && (silentStop(path) ?? stopAmong(between))) || cornersOf(path, scatterM, reachM());
   }
 
   function strideTo(fix, endsGap = false) {
