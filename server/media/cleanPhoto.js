@@ -47,20 +47,26 @@ async function checkPhoto(file) {
   }
 }
 
-const encode = (input, sidePx) =>
+const shrink = (image, sidePx) =>
+  image.resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' });
+
+const decode = (file) =>
   // Some phones write JPEGs that draw a harmless warning, which sharp's default would refuse.
-  sharp(input, { failOn: 'truncated', autoOrient: true })
-    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
+  shrink(sharp(file, { failOn: 'truncated', autoOrient: true }), PHOTO_SIDE_PX.full)
     .flatten({ background: BEHIND_TRANSPARENCY })
-    .jpeg({ quality: PHOTO_QUALITY_PERCENT })
+    .raw()
     .toBuffer({ resolveWithObject: true });
 
 /** The photo in `file` as upright sRGB JPEGs with no metadata: `{width, height, bytesBySize}`. */
 export async function cleanPhoto(file) {
   await checkPhoto(file);
   return inTurn(async () => {
-    const { data: full, info } = await encode(file, PHOTO_SIDE_PX.full).catch(refuseDamaged);
-    const { data: thumb } = await encode(full, PHOTO_SIDE_PX.thumb);
+    const { data: pixels, info } = await decode(file).catch(refuseDamaged);
+    const encode = (sidePx) =>
+      shrink(sharp(pixels, { raw: info }), sidePx)
+        .jpeg({ quality: PHOTO_QUALITY_PERCENT })
+        .toBuffer();
+    const [full, thumb] = await Promise.all([encode(PHOTO_SIDE_PX.full), encode(PHOTO_SIDE_PX.thumb)]);
     return { width: info.width, height: info.height, bytesBySize: { full, thumb } };
   });
 }
