@@ -44,7 +44,7 @@ export function createStories(rider) {
         .outbox.find(({ kind, payload }) => kind === storyPost.kind && payload.body.id === id);
       if (unsent) await rider.outbox.discard(unsent);
       // Even an unsent Story may be on its way, or have arrived with its reply lost.
-      await rider.outbox.add(storyRemoval, { params: { id } });
+      await rider.outbox.add(storyRemoval, { params: { id }, wasUnsent: Boolean(unsent) });
     },
   };
 }

@@ -97,6 +97,17 @@ test('a Story deleted while its photo is on the way does not stay up', async () 
   expect(await phone.onServer()).toEqual([]);
 });
 
+test('deleting a Story does not wait for the photo of the next one', async () => {
+  const phone = await newPhone();
+  await phone.post('Salah kirim');
+  await expect.poll(phone.outbox).toEqual([]);
+  const [regretted] = await phone.onServer();
+  phone.afterRequest = (route) => route === 'POST /media' && new Promise(() => {});
+  await phone.post('Yang benar');
+  await phone.rider.stories.remove(regretted.id);
+  await expect.poll(phone.onServer).toEqual([]);
+});
+
 test("an offline phone with a wrong clock drops a Story and its photo at the server's 24 hours, across a restart", async () => {
   const phone = await newPhone();
   const { clock, network } = phone.device;

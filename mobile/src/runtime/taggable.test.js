@@ -47,7 +47,7 @@ test('a block does not wait for a ride that is still uploading', async () => {
   const finishUpload = holdBack(phone, 'POST /rides');
   await phone.rider.rides.keep(rideBody());
   await phone.rider.outbox.add(block, stalker.user);
-  await expect.poll(() => namesAt(stalker, '/me/following'), { timeout: 5000 }).toEqual([]);
+  await expect.poll(() => namesAt(stalker, '/me/following')).toEqual([]);
   finishUpload();
   await phone.untilSent();
 });

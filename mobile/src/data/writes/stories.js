@@ -11,7 +11,9 @@ export const storyPost = settledBy('story_ended', definePhotoWrite(create, 'medi
 export const storyRemoval = settledBy(
   'not_found',
   defineWrite(remove, {
-    lane: storyPost.lane,
+    // It must not overtake its own post, nor leave a Story up while another one's photo uploads.
+    lane: ({ wasUnsent }) => (wasUnsent ? storyPost.lane : 'storyRemovals'),
+    send: (rider, { params }) => rider.api(remove, { params }),
     onSent: (rider, { params }) =>
       changeCachedFeed(rider, (stories) => stories.filter(({ id }) => id !== params.id)),
   }),
