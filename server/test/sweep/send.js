@@ -26,7 +26,7 @@ function toUrlPart(value) {
 }
 
 /** A list in a query repeats its key. */
-export function pathOf(endpoint, { params, query = {} }) {
+function pathOf(endpoint, { params, query = {} }) {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     [value ?? []].flat().map((each) => `${name}=${toUrlPart(each)}`),
   );
