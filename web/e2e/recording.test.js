@@ -46,7 +46,6 @@ test.skipIf(lacksRealData)(
     await phone.open('rides');
     await phone.sees('Gowes & Kopi');
 
-    await phone.press(t('common.back'));
     await phone.press(t('sos.button'));
     await expect
       .poll(listOf(rider, '/sos'))

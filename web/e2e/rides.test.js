@@ -53,6 +53,7 @@ test('a ride is read in detail offline, exported and deleted', async () => {
   await phone.review('ride-history');
   await phone.press(new RegExp(TITLE));
   await phone.sees(t('rides.topSpeed'));
+  await phone.sees(t('sos.button'));
   await phone.review('ride-detail');
   const map = page.getByRole('group', { name: t('rides.map') }).last();
   expect(await map.locator('[data-testid=map-line][stroke-dasharray]').count()).toBe(1);
@@ -102,6 +103,7 @@ test('a ride becomes a route that is replayed, renamed, shared, ridden again off
   await phone.press(t('routes.replay'));
   const progress = phone.page.getByRole('progressbar', { name: t('routes.replay') });
   await expect.poll(async () => Number(await progress.getAttribute('aria-valuenow'))).toBeGreaterThan(2);
+  await phone.sees(t('sos.button'));
   await phone.review('route');
 
   await phone.press(t('routes.rename'));

@@ -22,6 +22,7 @@ function Ride({ ride, onMakeCard }) {
   return (
     <Screen
       dark
+      sos
       title={title}
       subtitle={when}
       footer={<Button icon={Share2} label={t('rides.makeCard')} onPress={onMakeCard} />}
@@ -44,7 +45,7 @@ export function RideDetailScreen({ navigation, route: { params } }) {
   if (hasData(query))
     return <Ride ride={query.data} onMakeCard={() => navigation.navigate('RideCard', { id: params.id })} />;
   return (
-    <Screen dark title={t('rides.untitled')}>
+    <Screen dark sos title={t('rides.untitled')}>
       <QueryState query={query} />
     </Screen>
   );

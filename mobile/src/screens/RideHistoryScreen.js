@@ -34,7 +34,7 @@ export function RideHistoryScreen({ navigation }) {
   const { t } = useTranslation();
   const { list, rides } = useRideHistory();
   return (
-    <Screen title={t('rides.history')} scroll={false}>
+    <Screen sos title={t('rides.history')} scroll={false}>
       <PagedList
         list={list}
         items={rides}

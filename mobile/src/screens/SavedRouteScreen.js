@@ -20,6 +20,7 @@ export function SavedRouteScreen({ route: { params } }) {
 
   return (
     <Screen
+      sos
       title={name ?? t('routes.one')}
       subtitle={points && format.distance(lengthM)}
       footer={points && <Button icon={Navigation} label={t('routes.ride')} onPress={ride} />}

@@ -11,7 +11,7 @@ export function SavedRoutesScreen({ navigation }) {
   const format = useFormat();
   const { list, routes } = useRoutes();
   return (
-    <Screen title={t('routes.title')} scroll={false}>
+    <Screen sos title={t('routes.title')} scroll={false}>
       <PagedList
         list={list}
         items={routes}
