@@ -6,6 +6,7 @@ import { invalidInput, unauthorized } from '../lib/errors.js';
 import { spendOrRefuse } from '../lib/rateLimit.js';
 import { authenticate, readAccessToken } from '../services/sessions.js';
 import { jsonReader, withLargeBody } from './bodies.js';
+import { createRightOfWay } from './rightOfWay.js';
 
 const bearerToken = (req) => /^Bearer +(\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
@@ -40,11 +41,13 @@ function languageOf(req, user) {
 
 /** Mounts each handler behind the access rule, rate limit and schemas that the contract gives it. */
 export function mountApi(app, root, handlers) {
+  const giveWay = createRightOfWay();
   for (const { endpoint, run, isUrgent, checksSession, parseBody, writeReply } of handlers) {
     const ctx = isUrgent ? urgently(root) : root;
     const readBody = bodyReader(ctx, endpoint, parseBody);
 
     app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
+      if (!isUrgent) await giveWay();
       res.setHeader('Cache-Control', 'no-store');
       res.setHeader('X-Robots-Tag', 'noindex');
       const session = checksSession ? readAccessToken(ctx, bearerToken(req)) : null;

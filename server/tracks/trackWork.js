@@ -2,8 +2,9 @@ import { perServer } from '../lib/context.js';
 import { createThreadPool } from '../lib/threadPool.js';
 import { TRACK_TASKS } from './tasks.js';
 
-// Up to this size, an hour or two of riding, the work takes a few milliseconds.
-const LARGEST_INLINE_TRACK_CHARS = 64 * 1024;
+// Up to these sizes, half an hour of riding, the work takes a few milliseconds.
+const LARGEST_INLINE_BODY_BYTES = 24 * 1024;
+const LARGEST_INLINE_TRACK_CHARS = 24 * 1024;
 // Reading the largest ride takes 300 MB.
 const THREAD_COUNT = 1;
 
@@ -17,7 +18,8 @@ const threads = perServer((ctx) => {
 const run = async (ctx, isLarge, task, input, options) =>
   isLarge ? threads(ctx).run(task, input, options) : TRACK_TASKS[task](input);
 
-export const readRideUpload = (ctx, body) => run(ctx, Boolean(body.file), 'readUpload', body);
+export const readRideUpload = (ctx, body) =>
+  run(ctx, !body.bytes || body.bytes.length > LARGEST_INLINE_BODY_BYTES, 'readUpload', body);
 
 /** Runs one of `TRACK_TASKS` on an input that has `packedPoints`. */
 export function workOnTrack(ctx, task, input) {
