@@ -4,6 +4,7 @@ import { newPhone } from '../../server/test/support/client.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
 import { onboard } from './support/onboard.js';
 import { t } from './support/phone.js';
+import { pressSosAtOnce, starveOfNetwork } from './support/startUp.js';
 import { usePhones } from './support/usePhones.js';
 
 const server = await useTestServer();
@@ -123,4 +124,14 @@ test("a contact's app shows the alert when it is next opened and while it is ope
   await rider.post('/sos', { trigger: 'inactivity' });
   await contact.sees(`${t('alert.inactivity')} ${t('alert.whatToDo')}`);
   await contact.sees(t('sos.unavailable'));
+});
+
+test('SOS works from the first frame, while the server, the place table and the card code never arrive', async () => {
+  const rider = await server.signIn();
+  await rider.put('/me/contact', { name: 'Ibu', phone: '+6281234500002' });
+  const phone = await openPhone({
+    rider,
+    beforeLoad: (each) => Promise.all([starveOfNetwork(each), pressSosAtOnce(each)]),
+  });
+  await expect.poll(phone.openedLinks).toContainEqual(expect.stringMatching(/^sms:\+6281234500002/));
 });
