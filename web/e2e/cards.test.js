@@ -55,6 +55,13 @@ test('acceptance check 10: a ride that ends offline exports a different PNG from
   await isChosen(phone, 'layout.giant');
   await phone.review('card-editor');
 
+  let downloads = 0;
+  phone.page.on('download', () => downloads++);
+  await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.page.getByRole('button', { name: t('cards.save') }).dblclick(),
+  ]);
+
   const pictures = new Set();
   for (const layout of Object.keys(LAYOUTS)) {
     await choose(phone, `layout.${layout}`);
@@ -67,6 +74,7 @@ test('acceptance check 10: a ride that ends offline exports a different PNG from
     await isChosen(phone, `layout.${layout}`);
   }
   expect(pictures.size).toBe(9);
+  expect(downloads, 'a double tap saves one copy').toBe(1 + 9);
 });
 
 test('a rider swipes, adds a photo and posts a Story, and the next card keeps all but the route’s ends', async () => {

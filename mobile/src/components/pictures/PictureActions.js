@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { saveToGallery } from '../../device/gallery.js';
 import { shareFile } from '../../device/share.js';
 import { Button, IconButton } from '../Button.js';
@@ -10,24 +11,43 @@ import { Row } from '../Stack.js';
 
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
+const Spinner = ({ color }) => <ActivityIndicator color={color} aria-hidden />;
+
+/** While it works on a picture it takes no second press for that picture, which would make a second copy. */
+function RoundAction({ icon, label, picture, onPress }) {
+  const [inHand, setInHand] = useState([]);
+
+  async function press() {
+    if (inHand.includes(picture)) return;
+    setInHand((pictures) => [...pictures, picture]);
+    try {
+      await onPress();
+    } finally {
+      // Presses made while encoding held the thread arrive only now.
+      await nextFrame();
+      setInHand((pictures) => pictures.filter((other) => other !== picture));
+    }
+  }
+
+  return <IconButton size={56} icon={inHand.length ? Spinner : icon} label={label} onPress={press} />;
+}
+
 /**
  * Save and Share for a picture. `extra` is one more button, `{icon, label, onPress(encode)}`, and `onExport`
  * gets the PNG in base64 once it has left the app.
  */
 export function PictureActions({ kit, picture, name, extra, onExport }) {
   const { t } = useTranslation();
-  const [isBusy, setIsBusy] = useState(false);
   const queue = useRef(Promise.resolve());
 
-  // In turn, so that a quick second press is neither lost nor run on top of the first.
+  // In turn, so that a quick press of another button is neither lost nor run on top of the first.
   function run(work) {
     const done = queue.current.then(async () => {
-      setIsBusy(true);
       // Encoding holds the thread, so the spinner has to be on screen first.
       await nextFrame();
       await work(() => kit.encode(picture));
     });
-    queue.current = done.catch(() => {}).then(() => setIsBusy(false));
+    queue.current = done.catch(() => {});
     return done;
   }
 
@@ -42,9 +62,19 @@ export function PictureActions({ kit, picture, name, extra, onExport }) {
 
   return (
     <Row gap={8}>
-      <IconButton size={56} icon={Download} label={t('cards.save')} onPress={exportWith(saveToGallery)} />
-      <IconButton size={56} icon={extra.icon} label={extra.label} onPress={() => run(extra.onPress)} />
-      <Button grow busy={isBusy} icon={Share2} label={t('common.share')} onPress={exportWith(shareFile)} />
+      <RoundAction
+        picture={picture}
+        icon={Download}
+        label={t('cards.save')}
+        onPress={exportWith(saveToGallery)}
+      />
+      <RoundAction
+        picture={picture}
+        icon={extra.icon}
+        label={extra.label}
+        onPress={() => run(extra.onPress)}
+      />
+      <Button grow icon={Share2} label={t('common.share')} onPress={exportWith(shareFile)} />
     </Row>
   );
 }
