@@ -1,8 +1,8 @@
+import { drawableText } from './drawableText.js';
+
 const MEASURING_SIZE = 200;
 const UNBROKEN_WIDTH = 1e6;
 const REMEMBERED_WIDTHS = 4000;
-// Emoji, with the joiners and marks that build them. Inter draws a few, but in outline and only in part.
-const UNDRAWABLE = /(?![©®™↔-↙])\p{Extended_Pictographic}|[\p{M}\p{Cf}]/gu;
 
 /** Shapes single lines of text. `files` holds the Skia data of each face by its name. */
 export function createFonts(Skia, files) {
@@ -34,14 +34,7 @@ export function createFonts(Skia, files) {
 
   return {
     /** The text without the characters that would be drawn as boxes. */
-    drawable(text) {
-      const characters = [...text.normalize('NFC').replace(UNDRAWABLE, '').replace(/\s/g, ' ')];
-      return characters
-        .filter((character) => /[ -~]/.test(character) || anyTypeface.getGlyphIDs(character)[0])
-        .join('')
-        .replace(/ +/g, ' ')
-        .trim();
-    },
+    drawable: (text) => drawableText(text, (character) => anyTypeface.getGlyphIDs(character)[0]),
     /** The width of a line at size 1. */
     widthOf(text, { face, tracking }) {
       const key = `${face} ${tracking} ${text}`;

@@ -1,5 +1,6 @@
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { openKit } from '../../../../scripts/lib/drawingKit.js';
 import { loopFixes, townStreets } from '../../../test/cardRides.js';
@@ -66,8 +67,21 @@ test.each([
   ['Cafe\u0301\tride\n2', 'Café ride 2'],
   ['👨‍👩‍👧 ❤️ 🇮🇩 自転車', ''],
   ['No. 1️⃣ \u202Eride', 'No. 1 ride'],
+  ['Jakarta➡️Bogor❤️Puncak', 'Jakarta→Bogor Puncak'],
+  ['𝓖𝓸𝔀𝓮𝓼 𝐌𝐢𝐧𝐠𝐠𝐮 ｐａｇｉ, 5 km²', 'Gowes Minggu pagi, 5 km²'],
+  ['🚴 - Mantap 🔥🔥! Kopi (☕) (🥐 roti) - 🎉', 'Mantap! Kopi (roti)'],
+  ['الحمد لله (骑行) - 🚴!', ''],
+  ['- :) -', '- :) -'],
 ])('%j is drawn as %j', (typed, drawn) => {
   expect(kit.drawable(typed)).toBe(drawn);
+});
+
+test('an itinerary breaks after its dashes and stays large', () => {
+  const [{ runs, size }] = textsOf(
+    pictureOf((page) => page.words('Jakarta-Bogor→Puncak', box(0, 0, 340, 600), { size: 72, lines: 5 })),
+  );
+  expect(runs.map(({ text }) => text)).toEqual(['Jakarta-', 'Bogor→', 'Puncak']);
+  expect(size).toBe(72);
 });
 
 test('a route keeps its true proportions, north up and inside its box, at any latitude', () => {
@@ -112,6 +126,20 @@ test('a photo follows the finger, and covers its frame however it is dragged and
       expect(crop.width / crop.height).toBeCloseTo(1080 / 1920);
     },
   );
+});
+
+test('fine stripes in a photo blend to an even grey in a small preview', async () => {
+  const raw = { width: 1080, height: 1920, channels: 1 };
+  const stripes = await sharp(Buffer.alloc(1080 * 1920, Buffer.from([0, 255])), { raw })
+    .png()
+    .toBuffer();
+  const opened = await kit.openPhoto(`data:image/png;base64,${stripes.toString('base64')}`);
+  const picture = kit.compose((_, page) => [page.photo], null, {
+    ...LOOK,
+    photo: { ...opened, placing: CENTRED },
+  });
+  const pixelAt = pixelsOf(kit, picture, 83);
+  expect(Math.max(...repeat(80, (index) => Math.abs(pixelAt([index * 13, 900])[0] - 128)))).toBeLessThan(4);
 });
 
 test.each([

@@ -6,7 +6,7 @@ const ROUND = 1;
 const CLIP_INTERSECT = 1;
 const TILE_CLAMP = 0;
 const FILTER_LINEAR = 1;
-const MIPMAP_NONE = 0;
+const MIPMAP_NEAREST = 1;
 const LUMA = [0.2126, 0.7152, 0.0722, 0, 0];
 const MONOCHROME = [...LUMA, ...LUMA, ...LUMA, 0, 0, 0, 1, 0];
 
@@ -53,7 +53,14 @@ export function paintMarks({ Skia, fonts }, canvas, marks) {
       const paint = paintOf();
       if (photo.isMonochrome) paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(MONOCHROME)));
       const crop = cropOf(photo, photo.placing, area);
-      canvas.drawImageRectOptions(photo.image, crop, skiaRect(area), FILTER_LINEAR, MIPMAP_NONE, paint);
+      paint.setAntiAlias(false);
+      // Skia uses no mipmaps when given a part of an image to draw, and previews would show moiré.
+      canvas.save();
+      canvas.clipRect(skiaRect(area), CLIP_INTERSECT, false);
+      canvas.translate(area.x, area.y);
+      canvas.scale(area.w / crop.width, area.h / crop.height);
+      canvas.drawImageOptions(photo.image, -crop.x, -crop.y, FILTER_LINEAR, MIPMAP_NEAREST, paint);
+      canvas.restore();
     },
     text({ runs, edges = [] }) {
       for (const { color, width } of edges)

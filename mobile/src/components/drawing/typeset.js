@@ -8,21 +8,26 @@ const SHRINK = 0.96;
 const SMALLEST_SIZE = 18;
 const UNIT_STYLE = { face: 'bold', tracking: 0 };
 const UNIT_GAP = 0.12;
+const LONGEST_UNBROKEN_WORD = 12;
 
 // Italics lean past their last letter's width, and tight tracking takes a little more off both ends.
 const overhangOf = ({ face, tracking }) => (face === 'italic' ? 0.06 : 0) + Math.max(0, -tracking);
 
+// An itinerary such as Jakarta-Bogor-Puncak may break after its dashes, while teman-teman stays whole.
+const piecesOf = (word) => (word.length > LONGEST_UNBROKEN_WORD ? word.match(/.+?(?:[-–—/>→]+|$)/g) : [word]);
+
 function wrap(text, room, widthOf) {
   const lines = [];
   let used = Infinity;
-  for (const word of text.split(' ')) {
-    used += widthOf(' ') + widthOf(word);
-    if (used <= room) lines.push(`${lines.pop()} ${word}`);
-    else {
-      lines.push(word);
-      used = widthOf(word);
+  for (const word of text.split(' '))
+    for (const [index, piece] of piecesOf(word).entries()) {
+      used += (index ? 0 : widthOf(' ')) + widthOf(piece);
+      if (used <= room) lines.push(lines.pop() + (index ? '' : ' ') + piece);
+      else {
+        lines.push(piece);
+        used = widthOf(piece);
+      }
     }
-  }
   return lines;
 }
 
