@@ -12,16 +12,15 @@ const WEIGHTS = {
   italic: '900Black_Italic',
 };
 
-/** The app's drawing kit on CanvasKit, with the `Skia` that it draws with. */
+/** The app's drawing kit on CanvasKit, with the `Skia` and `fontFiles` that it draws with. */
 export async function openKit() {
   globalThis.CanvasKit = await fromApp('canvaskit-wasm/bin/full/canvaskit')();
   const { JsiSkApi } = fromApp('@shopify/react-native-skia/lib/commonjs/skia/web');
   const Skia = withOpaqueSurfaces(JsiSkApi(globalThis.CanvasKit));
   const read = (weight) =>
     readFileSync(fromApp.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
-  const fontFiles = Object.entries(WEIGHTS).map(([face, weight]) => [
-    face,
-    Skia.Data.fromBytes(read(weight)),
-  ]);
-  return { Skia, ...createKit(Skia, Object.fromEntries(fontFiles)) };
+  const fontFiles = Object.fromEntries(
+    Object.entries(WEIGHTS).map(([face, weight]) => [face, Skia.Data.fromBytes(read(weight))]),
+  );
+  return { Skia, fontFiles, ...createKit(Skia, fontFiles) };
 }

@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { contentOfTrack } from '../../../../scripts/lib/cardContent.js';
 import { openKit } from '../../../../scripts/lib/drawingKit.js';
 import { loopFixes, straightFixes, townStreets } from '../../../test/cardRides.js';
-import { faintWords, textFaults, wordsOf } from '../../../test/pictureChecks.js';
+import { watchForNativeFaults } from '../../../test/nativeSkia.js';
+import { faintWords, pixelsOf, textFaults, wordsOf } from '../../../test/pictureChecks.js';
 import { CARD_PALETTES } from '../../theme/cardPalettes.js';
-import { SIZES } from '../drawing/createKit.js';
+import { createKit, SIZES } from '../drawing/createKit.js';
 import { CENTRED } from '../drawing/photoCrop.js';
 import { repeat } from '../drawing/shapes.js';
 import { prepareStreets } from '../drawing/streetMap.js';
@@ -56,6 +57,13 @@ const faultsIn = (pictures, check) =>
   pictures.flatMap((picture) => check(picture).map((fault) => `${picture.name} ${picture.height}: ${fault}`));
 const wordsOn = (name, content, options) => wordsOf(draw(content, { ...options, layouts: [name] })[0]);
 
+async function plainPhoto(background) {
+  const png = await sharp({ create: { width: 8, height: 6, channels: 3, background } })
+    .png()
+    .toBuffer();
+  return { ...(await kit.openPhoto(`data:image/png;base64,${png.toString('base64')}`)), placing: CENTRED };
+}
+
 test.each(Object.keys(RIDES))('no text leaves its box or overlaps other text for %s', (name) => {
   const pictures = ['id', 'en'].flatMap((language) =>
     [true, false].flatMap((shows) =>
@@ -78,13 +86,7 @@ test.each(Object.keys(CARD_PALETTES))(
   async (palette) => {
     const pictures = draw(plain, { palette });
     for (const background of ['white', 'black']) {
-      const png = await sharp({ create: { width: 8, height: 6, channels: 3, background } })
-        .png()
-        .toBuffer();
-      const photo = {
-        ...(await kit.openPhoto(`data:image/png;base64,${png.toString('base64')}`)),
-        placing: CENTRED,
-      };
+      const photo = await plainPhoto(background);
       pictures.push(
         ...inBothSizes(RIDES['an 80-character title'], { palette, photo, layouts: PHOTO_LAYOUTS }),
       );
@@ -124,4 +126,37 @@ test('the crew card names ten co-riders, and counts those that it has no room or
 test('splits are left out when the track lacks its ends, since their kilometres would be wrong', () => {
   expect(wordsOn('pace', plain)).toContain('10–20 km');
   expect(wordsOn('pace', contentOfTrack(loop, { points: loop.slice(20, -20) }))).not.toContain('10–20 km');
+});
+
+test('the photo shows everywhere around the receipt', async () => {
+  const photo = await plainPhoto('lime');
+  const unclipped = (mark) => (mark.marks ? { ...mark, clip: null, marks: mark.marks.map(unclipped) } : mark);
+  for (const picture of inBothSizes(plain, { photo, layouts: ['receipt'] })) {
+    const [drawnAt, wholeAt] = [picture, unclipped(picture)].map((each) => pixelsOf(kit, each, 216));
+    const points = repeat((216 * picture.height) / 5, (index) => [
+      5 * (index % 216),
+      5 * Math.floor(index / 216),
+    ]);
+    expect(points.filter((point) => Math.abs(drawnAt(point)[1] - wholeAt(point)[1]) > 16)).toEqual([]);
+  }
+});
+
+test('drawing and export ask nothing of Skia that its C++ bindings for phones lack', async () => {
+  const { Skia, calls, faults } = watchForNativeFaults(kit.Skia);
+  const watchedKit = createKit(Skia, kit.fontFiles);
+  const photo = { ...(await plainPhoto('white')), isMonochrome: true };
+  const canvas = Skia.Surface.Make(9, 16).getCanvas();
+  for (const picture of [...inBothSizes(full, { photo }), ...inBothSizes(RIDES['a ride that never moved'])])
+    watchedKit.draw(canvas, picture, 9);
+  const words = (_, page) => [page.words('Café', page.safe, { size: 40 })];
+  watchedKit.encode({ ...watchedKit.compose(words, null, { size: 'square' }), width: 9, height: 9 });
+  expect([...calls]).toEqual(expect.arrayContaining(['JsiSkParagraph.paint', 'JsiSkImage.encodeToBase64']));
+  expect([...faults]).toEqual([]);
+
+  canvas.translate(undefined, 0);
+  Skia.ParagraphBuilder.Make({}, Skia.TypefaceFontProvider.Make()).dispose();
+  expect([...faults]).toEqual([
+    'JsiSkCanvas.translate is given undefined or NaN',
+    'JsiSkParagraphBuilder.dispose is not on phones',
+  ]);
 });

@@ -5,6 +5,8 @@ import { routeOrWheel } from '../parts.js';
 
 const TEETH = 24;
 const CHECK = 135;
+const SHADOW = [16, 18];
+const PHOTO_UNDERLAP = 3;
 
 function tornSlip({ x, y, w, h }) {
   const half = w / TEETH / 2;
@@ -24,9 +26,13 @@ function tablecloth({ area, palette: { main, white } }) {
   });
 }
 
-// Scaling a photo is the slowest part of an export, and the slip hides half of it.
-function photoAround({ area, photo }, { x, y, w, h }) {
-  return group({ clip: `${rectangle(area)}M${x} ${y}v${h}h${w}v${-h}Z` }, [photo]);
+// Scaling a photo is the slowest part of an export, so what the slip and its shadow hide is left undrawn.
+function photoAround({ area, photo }, slip, degrees) {
+  const { x, y, w, h } = inset(slip, PHOTO_UNDERLAP);
+  const [right, down] = SHADOW;
+  const hidden = `M${x} ${y}v${h}h${right}v${down}h${w}v${-h}h${-right}v${-down}Z`;
+  const clip = rectangle(inset(area, -area.w)) + hidden;
+  return group({ clip, turn: [-degrees, slip.cx, slip.cy] }, [photo]);
 }
 
 // Decoration: its bars come from the ride's figures, so no two receipts look alike.
@@ -90,10 +96,12 @@ export function receipt(card, page) {
   const [bars, thanks] = rows(footLeft, [REST, 28], 12);
   const centred = { color: night, align: 'centre' };
   const rule = (y) => stroke(segment(body.x, y, body.right, y), night, 3, { dash: [14, 10], isBlunt: true });
+  const degrees = page.pick(2.5, 2);
   return [
-    page.photo ? [fill(rectangle(page.area), night), photoAround(page, inset(slip, 40))] : tablecloth(page),
-    group({ turn: [page.pick(2.5, 2), slip.cx, slip.cy] }, [
-      group({ move: [16, 18] }, [fill(tornSlip(slip), night)]),
+    page.photo ? fill(rectangle(page.area), night) : tablecloth(page),
+    group({ turn: [degrees, slip.cx, slip.cy] }, [
+      page.photo && photoAround(page, slip, degrees),
+      group({ move: SHADOW }, [fill(tornSlip(slip), night)]),
       fill(tornSlip(slip), paper),
       brand(page, card.brand, top, centred),
       page.words(card.title, title, {
