@@ -1,10 +1,12 @@
 import { contract } from '@cyclist-safety/shared/contract';
 import { useMemo } from 'react';
+import { afterPending } from '../pendingFollows.js';
 import { fetchFeedPage } from '../stories/feed.js';
 import { toRings } from '../stories/rings.js';
 import { abuseReport } from '../writes/reports.js';
 import { storyPost, storyRemoval, storyView } from '../writes/stories.js';
 import { useApiList } from './useApi.js';
+import { usePendingFollows } from './useFollows.js';
 import { usePendingWrites } from './usePendingWrites.js';
 import { useRider } from './useRider.js';
 import { useUser } from './useUser.js';
@@ -40,6 +42,7 @@ export function useStoryRings(options) {
   const posts = usePendingWrites(storyPost);
   const views = usePendingWrites(storyView);
   const removals = usePendingWrites(storyRemoval, abuseReport);
+  const follows = usePendingFollows();
 
   const rings = useMemo(() => {
     const [seen, hidden] = [views, removals].map(subjectsOf);
@@ -48,9 +51,10 @@ export function useStoryRings(options) {
       ...wholeAuthors(items, hasNextPage),
     ]
       .filter(({ id }) => !hidden.has(id))
+      .filter(({ userId }) => afterPending({ id: userId, isFollowing: true }, follows).isFollowing)
       .map((story) => (seen.has(story.id) ? { ...story, isSeen: true } : story));
     return toRings(stories, user.id);
-  }, [items, hasNextPage, posts, views, removals, user]);
+  }, [items, hasNextPage, posts, views, removals, follows, user]);
 
   return { feed, rings, loadMore: () => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false }) };
 }
