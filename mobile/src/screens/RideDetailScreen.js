@@ -27,10 +27,10 @@ function Ride({ ride, onMakeCard }) {
       subtitle={when}
       footer={<Button icon={Share2} label={t('rides.makeCard')} onPress={onMakeCard} />}
     >
+      <NewBadgeCard />
       <RideTag ride={ride} />
       <RideMap ride={ride} />
       <Figures ride={ride} />
-      <NewBadgeCard />
       <Remarks ride={ride} />
       <SpeedChart progress={progress} avgKmh={ride.avgKmh} />
       <Splits progress={progress} />

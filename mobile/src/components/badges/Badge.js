@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Lock from 'lucide-react-native/icons/lock';
 import Milestone from 'lucide-react-native/icons/milestone';
 import Radio from 'lucide-react-native/icons/radio';
 import Route from 'lucide-react-native/icons/route';
@@ -11,6 +12,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import TrafficCone from 'lucide-react-native/icons/traffic-cone';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../theme/index.js';
 import { metals } from '../../theme/metals.js';
 import { Lettering } from '../Lettering.js';
 import { Medal } from './Medal.js';
@@ -30,7 +32,7 @@ const ICONS = {
   longestKm: Milestone,
 };
 
-/** A medal in its tier's shape, struck with its subject and target. It is plain grey until earned. */
+/** A medal in its tier's shape, struck with its subject and target. Until earned it is grey and padlocked. */
 export function Badge({ badge: { fact, target, tier, earnedAt }, size = 96 }) {
   const metal = earnedAt ? metals[tier] : metals.locked;
   const Icon = ICONS[fact];
@@ -43,8 +45,22 @@ export function Badge({ badge: { fact, target, tier, earnedAt }, size = 96 }) {
         <Icon color={metal.ink} size={size * (hasFigure ? 0.2 : 0.36)} strokeWidth={2.2} />
         {hasFigure && <Lettering text={String(target)} size={fontSize} color={metal.ink} />}
       </View>
+      {!earnedAt && (
+        <View style={[styles.padlock, { padding: size * 0.06 }]}>
+          <Lock color={colors.white} size={size * 0.15} strokeWidth={2.6} />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ stamp: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  stamp: { alignItems: 'center', justifyContent: 'center' },
+  padlock: {
+    position: 'absolute',
+    right: '6%',
+    bottom: '6%',
+    borderRadius: radii.pill,
+    backgroundColor: metals.locked.ink,
+  },
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
+import { NewBadgeCard } from '../../components/badges/NewBadgeCard.js';
 import { Button, Card, Metric, Notice, Row, Screen, Text } from '../../components/index.js';
 
 const LESSON_AND_QUIZ = 2;
@@ -51,6 +52,7 @@ export function Score({ lesson, result: { answers, score, total, isQueued }, onR
           {score === total ? t('learn.perfect') : t('learn.reviewBelow')}
         </Text>
       </Card>
+      <NewBadgeCard />
       <Notice message={isQueued && t('common.queued')} />
       {lesson.quiz.map((question, index) => (
         <Review key={index} question={question} answer={answers[index]} />
