@@ -1,14 +1,29 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { describeRide, preparePace } from '../../mobile/src/components/rideCard/describeRide.js';
+import { LAYOUTS } from '../../mobile/src/components/rideCard/layouts/index.js';
+import { CARD_PALETTES } from '../../mobile/src/theme/cardPalettes.js';
+import { wordsOf } from '../../mobile/test/pictureChecks.js';
+import { openKit } from '../../scripts/lib/drawingKit.js';
+import { postStory } from '../../server/test/support/photos.js';
 import { rideBody } from '../../server/test/support/rideBody.js';
 import { namesAt, rideOn, signInAll } from '../../server/test/support/social.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
-import { t } from './support/phone.js';
+import { LANGUAGE, t } from './support/phone.js';
 import { playTrack, WITH_RECEIVER } from './support/ride.js';
 import { usePhones } from './support/usePhones.js';
 
 const server = await useTestServer();
 const openPhone = await usePhones(server);
 const starting = (words) => new RegExp(`^${words}`);
+
+async function drawCrewCard(ride, streakDays) {
+  const kit = await openKit();
+  const choices = { language: LANGUAGE, showsSpeed: true, showsDate: true };
+  const card = describeRide(kit, { ride, pace: preparePace(ride), streakDays }, choices);
+  const picture = kit.compose(LAYOUTS.crew, card, { size: 'story', palette: CARD_PALETTES.cobalt });
+  return { words: wordsOf(picture), png: Buffer.from(kit.encode(picture), 'base64') };
+}
 
 test('a rider finds and follows others, offline too, then removes a follower and blocks one', async () => {
   const [DEWI, BUDI, CITRA] = [
@@ -18,6 +33,7 @@ test('a rider finds and follows others, offline too, then removes a follower and
   ];
   const [dewi, budi, citra] = await signInAll(server, [DEWI, BUDI, CITRA]);
   await Promise.all([budi, citra].map((fan) => fan.put(`/follows/${dewi.id}`)));
+  await postStory(budi);
   for (const [rider, days] of [
     [budi, [1, 2, 3]],
     [citra, [1]],
@@ -45,11 +61,18 @@ test('a rider finds and follows others, offline too, then removes a follower and
   await expect.poll(() => namesAt(dewi, '/me/following')).toEqual([BUDI]);
   await phone.review('social-profile');
 
+  const budisRing = phone.page.getByLabel(
+    t('stories.ring', { name: BUDI, count: 1, state: t('stories.state.unseen') }),
+  );
+  await budisRing.waitFor({ state: 'attached' });
+  await phone.context.setOffline(true);
   await phone.press(t('social.more'));
   await phone.press(t('social.block.action'));
   await phone.sees(t('social.block.effect'));
   await phone.press(t('social.block.action'));
   await phone.sees(t('social.noMatch'));
+  await budisRing.waitFor({ state: 'detached' });
+  await phone.context.setOffline(false);
   await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([]);
 
   await phone.press(t('common.back'));
@@ -75,7 +98,7 @@ test('a rider finds and follows others, offline too, then removes a follower and
   await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([DEWI]);
 });
 
-test('a co-rider tagged offline gets a copy, and unlocks wait for the end of a ride or an SOS', async () => {
+test('a co-rider tagged offline gets a copy and a place on the card, and unlocks wait for the end of a ride or an SOS', async () => {
   const [eko, fajar, gita] = await signInAll(server, ['Eko', 'Fajar Nugroho', 'Gita']);
   await Promise.all([fajar, gita].map(({ id }) => eko.put(`/follows/${id}`)));
   await rideOn(server, eko, 1);
@@ -96,17 +119,36 @@ test('a co-rider tagged offline gets a copy, and unlocks wait for the end of a r
   await phone.press(starting('Fajar'), 'checkbox');
   await phone.review('social-tagging');
   await phone.press(t('common.done'));
+  const upload = new Promise((resolve) =>
+    phone.page.route('**/rides', (route) =>
+      route.request().method() === 'POST' ? resolve(route) : route.fallback(),
+    ),
+  );
   await phone.context.setOffline(false);
   await phone.press(t('summary.save'));
-  const copiesOf = async (rider) => (await rider.get('/rides')).body.items;
-  await expect.poll(() => copiesOf(fajar)).toMatchObject([{ taggedByName: 'Eko' }]);
-  expect(await copiesOf(gita)).toEqual([]);
+  await phone.press(t('cards.layout.crew'), 'radio');
+  const [card] = await Promise.all([phone.page.waitForEvent('download'), phone.press(t('cards.save'))]);
+  await (await upload).continue();
+  const ridesOf = async (rider) => (await rider.get('/rides')).body.items;
+  await expect.poll(() => ridesOf(fajar)).toMatchObject([{ taggedByName: 'Eko' }]);
+  expect(await ridesOf(gita)).toEqual([]);
+
+  const { body: ride } = await eko.get(`/rides/${(await ridesOf(eko))[0].id}`);
+  const expected = await drawCrewCard(ride, 2);
+  expect(expected.words).toContain(t('cards.with', { names: 'Fajar Nugroho' }));
+  expect(expected.words).toContain(`2\n${t('cards.streak').toUpperCase()}`);
+  const [exported, drawn] = await Promise.all(
+    [await card.path(), expected.png].map((png) => sharp(png).raw().toBuffer()),
+  );
+  expect(exported.equals(drawn)).toBe(true);
   await phone.press(t('common.back'));
   await phone.sees(t('coRiders.title'));
   await phone.sees('Fajar Nugroho');
+  const announcement = t('achievements.new', { count: 2 });
+  const { y } = await phone.page.getByRole('button', { name: announcement }).last().boundingBox();
+  expect(y).toBeLessThan(phone.page.viewportSize().height / 2);
 
   const tagged = await openPhone({ rider: fajar, path: 'social' });
-  const announcement = t('achievements.new', { count: 2 });
   await tagged.sees(t('social.reason.coRider'));
   await tagged.sees(announcement);
   await tagged.press(t('sos.button'));

@@ -1,15 +1,14 @@
 import { splitSegments } from '@cyclist-safety/shared/calc/segments';
-import { contract } from '@cyclist-safety/shared/contract';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { prepareRoute } from '../../components/drawing/route.js';
 import { useStreets } from '../../components/pictures/useStreets.js';
 import { describeRide, preparePace } from '../../components/rideCard/describeRide.js';
 import { LAYOUTS } from '../../components/rideCard/layouts/index.js';
-import { useApiQuery } from '../../data/hooks/useApi.js';
 import { useHiddenEnds } from '../../data/hooks/useHiddenEnds.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { CARD_PALETTES } from '../../theme/cardPalettes.js';
+import { useStreakDays } from './useStreakDays.js';
 
 /** A ride's `card`, and `pictureOf(layout)`, which composes each layout once for the same choices. */
 export function useCard(
@@ -24,9 +23,7 @@ export function useCard(
   const route = useMemo(() => prepareRoute(splitSegments(shownPoints)), [shownPoints]);
   const pace = useMemo(() => preparePace(ride), [ride]);
   const streets = useStreets(route);
-  const streak = useApiQuery(contract.streaks.mine).data;
-  // Today's streak says nothing true about an older ride.
-  const streakDays = streak?.lastRideDate === ride.localDate ? streak.current : 0;
+  const streakDays = useStreakDays(ride);
 
   return useMemo(() => {
     const card = describeRide(

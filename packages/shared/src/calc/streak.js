@@ -15,6 +15,17 @@ export function measureStreak(dates) {
   return { latest, best, lastRideDate };
 }
 
+/**
+ * The length of a rider's `streak` on `date`, counting `unsentDates` that it does not know of yet.
+ * It is 0 for an earlier date than the streak's last, of which the streak says nothing.
+ */
+export function streakLengthOn(date, { current, lastRideDate }, unsentDates) {
+  const known = Array.from({ length: current }, (_, index) => addDays(lastRideDate, -index));
+  const later = unsentDates.filter((unsent) => unsent > (lastRideDate ?? '') && unsent <= date);
+  const measured = measureStreak([...known, ...later]);
+  return measured.lastRideDate === date ? measured.latest : 0;
+}
+
 /** The dates on which a streak that stands `today` can end. Further east it may be tomorrow already. */
 export const standingDates = (today) =>
   Array.from({ length: MAX_STREAK_GAP_DAYS + 2 }, (_, index) => addDays(today, 1 - index));

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { measureStreak, streakOn } from './streak.js';
+import { measureStreak, streakLengthOn, streakOn } from './streak.js';
 
 const march = (...days) => days.map((day) => `2027-03-${String(day).padStart(2, '0')}`);
 
@@ -28,3 +28,19 @@ test.each([
     lastRideDate: '2027-03-10',
   });
 });
+
+test.each([
+  [10, [], 5],
+  [9, [9], 0],
+  [11, [], 0],
+  [13, [13, 13], 6],
+  [14, [14], 1],
+  [14, [14, 12, 10], 7],
+  [12, [14, 12], 6],
+])(
+  'a streak of 5 that ends on the 10th is, on the %ith with unsent days %j, %i long',
+  (day, unsent, length) => {
+    const streak = { current: 5, lastRideDate: '2027-03-10' };
+    expect(streakLengthOn(march(day)[0], streak, march(...unsent))).toBe(length);
+  },
+);
