@@ -13,9 +13,15 @@ const openPhone = await usePhones(server);
 
 const listOf = (rider, path) => async () => (await rider.get(path)).body.items;
 
+/** Taps twice on the upper right of a button, which is where Pause or SOS comes to lie. */
+async function tapTwice({ page }, name) {
+  const button = page.getByRole('button', { name, exact: true }).last();
+  await button.dblclick({ position: { x: (await button.boundingBox()).width - 40, y: 25 }, delay: 60 });
+}
+
 async function startRide(phone) {
   await phone.press(t('record.open.idle'));
-  await phone.press(t('record.start'));
+  await tapTwice(phone, t('record.start'));
   await phone.sees(t('record.checkOn'));
 }
 
@@ -72,7 +78,6 @@ async function stopAfterRiding() {
 test('acceptance check 3: five still minutes show the countdown, and ignoring it raises an SOS', async () => {
   const { phone, stay, place, sosEvents } = await stopAfterRiding();
   expect(await sosEvents()).toEqual([]);
-  await phone.review('record-prompt');
   await stay(60);
   await expect
     .poll(sosEvents)
@@ -86,7 +91,8 @@ test('acceptance check 3: five still minutes show the countdown, and ignoring it
 test('acceptance check 4: "I\'m fine" during the countdown creates no SOS', async () => {
   const { phone, stay, sosEvents } = await stopAfterRiding();
   await stay(20);
-  await phone.press(t('stillness.fine'));
+  await phone.review('record-prompt');
+  await tapTwice(phone, t('stillness.fine'));
   await stay(200);
   await phone.press(t('record.stop'));
   await phone.press(t('common.discard'));

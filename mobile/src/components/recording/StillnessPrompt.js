@@ -3,13 +3,14 @@ import { SECOND_MS } from '@cyclist-safety/shared/constants/time';
 import Pause from 'lucide-react-native/icons/pause';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useRider } from '../../data/hooks/useRider.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
+import { useJustChanged } from '../../hooks/useJustChanged.js';
 import { selectRideStatus } from '../../store/recording.js';
 import { colors, gutter, layout, radii, tones } from '../../theme/index.js';
 import { Tone } from '../../theme/Tone.js';
@@ -101,12 +102,14 @@ function Prompt({ secondsLeft }) {
 
 export function StillnessPrompt() {
   const secondsLeft = useSelector((state) => state.stillness.secondsLeft);
+  const isClosed = secondsLeft === null;
+  const hasJustChanged = useJustChanged(isClosed);
+  // The SOS button lies right under "I'm fine".
+  if (isClosed) return hasJustChanged && <View collapsable={false} style={StyleSheet.absoluteFill} />;
   return (
-    secondsLeft !== null && (
-      <Tone dark>
-        <Prompt secondsLeft={secondsLeft} />
-      </Tone>
-    )
+    <Tone dark>
+      <Prompt secondsLeft={secondsLeft} />
+    </Tone>
   );
 }
 

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../components/index.js';
 import { useRider } from '../../data/hooks/useRider.js';
 import { haptics } from '../../device/haptics.js';
+import { useJustChanged } from '../../hooks/useJustChanged.js';
 
 function Control({ onPress, ...props }) {
   function press() {
@@ -20,6 +21,7 @@ export function RideControls({ status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recorder } = useRider();
+  const hasJustChanged = useJustChanged(status);
 
   function stop() {
     const stored = recorder.finish();
@@ -29,7 +31,7 @@ export function RideControls({ status }) {
 
   if (status === 'idle') return <Control icon={Play} label={t('record.start')} onPress={recorder.begin} />;
   return (
-    <Row>
+    <Row style={hasJustChanged && styles.deaf}>
       <Control variant="secondary" icon={Square} label={t('record.stop')} onPress={stop} />
       {status === 'recording' ? (
         <Control variant="solid" icon={Pause} label={t('record.pause')} onPress={recorder.pause} />
@@ -40,4 +42,4 @@ export function RideControls({ status }) {
   );
 }
 
-const styles = StyleSheet.create({ control: { minHeight: 68 } });
+const styles = StyleSheet.create({ control: { minHeight: 68 }, deaf: { pointerEvents: 'none' } });
