@@ -80,7 +80,7 @@ export const id = {
   error: {
     wrong_code: 'Kode salah atau sudah kedaluwarsa.',
     channel_off: 'Server ini tidak bisa mengirim kode dengan cara itu.',
-    code_not_sent: 'Kode gagal dikirim. Coba lagi sebentar lagi.',
+    code_not_sent: 'Kode gagal dikirim. Coba beberapa saat lagi.',
   },
   problem: {
     landline: 'Ini nomor telepon rumah atau layanan, yang tidak bisa menerima SMS.',

@@ -49,7 +49,7 @@ export const id = {
     save: 'Simpan gambar',
     saved: 'Tersimpan di galeri.',
     downloaded: 'Gambar diunduh.',
-    postStory: 'Jadikan Story',
+    postStory: 'Jadikan Cerita',
     untitled: 'Gowes',
     distance: 'Jarak',
     metres: 'meter',

@@ -57,7 +57,7 @@ export const id = {
       example: 'Gobar Minggu pagi',
       date: 'Tanggal',
       time: 'Jam start ({{zone}})',
-      pace: 'Kecepatan rombongan, km/jam',
+      pace: 'Kecepatan rombongan, km/j',
       preview: 'Yang akan dibaca peserta',
       noPreview: 'Arahan belum bisa disusun sekarang. Pengajuan tetap bisa dikirim.',
       mend: 'Periksa isian yang ditandai di atas.',
@@ -108,7 +108,7 @@ export const en = {
     riders_other: '{{count}}\u00a0riders',
     status: {
       joined: 'You are going',
-      pending: 'Awaiting review',
+      pending: 'Pending review',
       rejected: 'Rejected',
       cancelling: 'Cancellation not sent yet',
       cancelled: 'Cancelled',

@@ -54,7 +54,7 @@ export const id = {
     circle: 'Lingkaran',
     area: 'Area',
     path: 'Jalur',
-    radius: 'Jari-jari',
+    radius: 'Radius',
     hint: {
       reported: 'Pilih bentuk lain jika yang dimaksud lebih luas.',
       circle: 'Ketuk peta untuk memindahkan pusatnya.',

@@ -17,7 +17,7 @@ export const id = {
     endsAt: 'Berakhir pukul {{time}}',
     limitHint: 'Bisa dihentikan kapan saja. Setelah itu posisi Anda dihapus.',
     noApp: 'Keluarga tak perlu aplikasi',
-    noAppHint: 'Tautan terbuka di peramban apa pun.',
+    noAppHint: 'Tautan terbuka di browser apa pun.',
     audience: 'Kirim ke orang tepercaya',
     audienceHint: 'Pemegang tautan melihat nama, posisi, dan SOS Anda.',
     endedTitle: 'Berbagi lokasi berakhir',

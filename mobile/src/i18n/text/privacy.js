@@ -13,7 +13,7 @@ export const id = {
       },
       riders: {
         title: 'Yang dilihat pesepeda lain',
-        body: 'Nama, provinsi, total, hari beruntun, pencapaian, dan daftar mengikuti. Pengikut melihat Story Anda selama 24 jam, dan pembuat Story tahu siapa yang melihatnya. Acara Anda menampilkan nama Anda dan seluruh rutenya. Nomor dan e-mail Anda tidak ditampilkan, dan laporan bahaya tidak menyebut nama Anda.',
+        body: 'Nama, provinsi, total, hari beruntun, pencapaian, pengikut, dan siapa yang Anda ikuti. Pengikut melihat Cerita Anda selama 24 jam, dan pembuat Cerita tahu siapa yang melihatnya. Acara Anda menampilkan nama Anda dan seluruh rutenya. Nomor dan e-mail Anda tidak ditampilkan, dan laporan bahaya tidak menyebut nama Anda.',
       },
       home: {
         title: 'Rumah Anda tetap tersembunyi',
@@ -62,7 +62,7 @@ export const id = {
       },
     },
     word: 'HAPUS',
-    confirm: 'Ketik {{word}} untuk memastikan',
+    confirm: 'Ketik {{word}} untuk mengonfirmasi',
     submit: 'Hapus akun saya',
     done: 'Akun Anda sudah dihapus.',
   },

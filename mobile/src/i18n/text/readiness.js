@@ -20,12 +20,12 @@ export const id = {
     noTransport: {
       title: 'Server ini tidak mengirim SMS',
       remedy:
-        'Peringatan otomatis hanya sampai ke aplikasi atau halaman pantau yang terbuka. Bagikan tautan lokasi.',
+        'Peringatan otomatis hanya sampai ke aplikasi atau halaman lokasi langsung yang terbuka. Bagikan tautan lokasi.',
     },
     noEmail: {
       title: 'Server ini hanya mengirim e-mail',
       remedy:
-        'Tambahkan e-mail kontak. Tanpa itu, peringatan otomatis hanya sampai ke aplikasi atau halaman pantau yang terbuka.',
+        'Tambahkan e-mail kontak. Tanpa itu, peringatan otomatis hanya sampai ke aplikasi atau halaman lokasi langsung yang terbuka.',
     },
     emailOnly: {
       title: 'Peringatan lewat e-mail, bukan SMS',
@@ -37,14 +37,14 @@ export const id = {
     },
   },
   battery: {
-    title: 'Setelan baterai',
+    title: 'Pengaturan baterai',
     hint: 'Agar aplikasi tetap jalan saat layar mati',
     intro:
       'Banyak ponsel membekukan aplikasi saat layar mati. Aplikasi yang beku tidak bisa merekam, dan tidak tahu jika Anda jatuh.',
     maker: 'Merek ponsel',
     other: 'Lainnya',
     namesVary: 'Nama menu bisa berbeda antarversi.',
-    open: 'Buka setelan baterai',
+    open: 'Buka pengaturan baterai',
     iphone: 'Jangan tutup paksa aplikasi ini selama gowes, dan biarkan Lokasi Tepat menyala.',
     step: {
       noRestriction: 'Di info aplikasi, atur penghemat baterai ke "Tidak ada pembatasan".',
@@ -52,7 +52,7 @@ export const id = {
       lock: 'Kunci aplikasi ini di daftar aplikasi terbaru.',
       optimisation: 'Matikan pengoptimalan baterai untuk aplikasi ini.',
       neverSleeping: 'Masukkan ke daftar aplikasi yang tidak pernah ditidurkan.',
-      background: 'Di setelan baterai aplikasi ini, izinkan aktivitas latar belakang.',
+      background: 'Di pengaturan baterai aplikasi ini, izinkan aktivitas latar belakang.',
       highPower: 'Izinkan pemakaian daya tinggi di latar belakang.',
       batteryLab: 'Di Battery Lab, matikan manajemen hemat daya untuk aplikasi.',
       phoneMaster: 'Di Phone Master, izinkan aplikasi ini mulai otomatis.',
@@ -71,7 +71,7 @@ export const en = {
       remedy: 'Sign in again so that an SOS reaches the server.',
     },
     noContact: { title: 'No emergency contact', remedy: 'Add the person we should alert.' },
-    contactUnsent: { title: 'The server lacks your contact', remedy: 'Find signal before you set off.' },
+    contactUnsent: { title: 'Your contact is not uploaded yet', remedy: 'Find signal before you set off.' },
     noLocation: { title: 'Location is not allowed', remedy: 'Allow it so that help can find you.' },
     coarseLocation: {
       title: 'Location is only approximate',

@@ -35,7 +35,7 @@ export const id = {
     speed: 'Laju, km/j',
     average: 'Rata-rata, km/j',
     top: 'Tercepat, km/j',
-    map: 'Peta jalur gowes',
+    map: 'Peta jejak gowes',
     signal: {
       good: 'GPS',
       searching: 'Mencari',
@@ -97,7 +97,7 @@ export const id = {
     title: 'Gowes simulasi',
     message: 'Hanya di server uji. Posisinya rekaan, tetapi perekam, cek keselamatan, dan SOS-nya sungguhan.',
     start: 'Mulai gowes simulasi',
-    standStill: 'Berhenti diam',
+    standStill: 'Diam di tempat',
     rideOn: 'Jalan lagi',
     promptNow: 'Lewati 5 menit diam',
   },
@@ -116,7 +116,7 @@ export const id = {
       'Gowes gagal disimpan, tetapi masih ada di sini. Kosongkan ruang penyimpanan, lalu coba lagi.',
     discard: 'Buang gowes',
     discardTitle: 'Buang gowes ini?',
-    discardMessage: 'Jalur dan angkanya tidak bisa dikembalikan.',
+    discardMessage: 'Jejak dan angkanya tidak bisa dikembalikan.',
     empty: 'Tidak ada jarak yang terekam. Kembali untuk melanjutkan, atau buang gowes ini.',
     gaps: '{{count}} celah dihitung sebagai garis lurus',
     gap: '{{time}}: {{duration}} tanpa posisi, {{distance}}.',
@@ -167,7 +167,7 @@ export const en = {
     average: 'Avg, km/h',
     top: 'Top, km/h',
     map: 'Map of your ride',
-    signal: { good: 'GPS', searching: 'Finding', weak: 'Weak GPS', none: 'No GPS', simulated: 'Simulated' },
+    signal: { good: 'GPS', searching: 'Locating', weak: 'Weak GPS', none: 'No GPS', simulated: 'Simulated' },
     noSignal:
       'No precise position. Check that Location is on and the sky is in view. The safety check is still running.',
     check: {
@@ -183,9 +183,9 @@ export const en = {
       hint: 'A browser stops recording when the screen goes off. The phone app does not.',
     },
     checkOn: 'Safety check is on',
-    checkOff: 'The safety check is off',
+    checkOff: 'Safety check is off',
     pausedHint: 'Resume to record and turn it back on.',
-    checkSpent: 'An SOS is raised. The safety check starts again when you ride on or say that you are safe.',
+    checkSpent: 'An SOS is open. The safety check starts again when you ride on or say that you are safe.',
     interrupted: 'The app was closed while recording. Your ride up to then is kept.',
     storageFailing:
       'The phone cannot store this ride, so it would be lost if the app closed. Free up some space.',

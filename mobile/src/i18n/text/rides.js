@@ -69,7 +69,7 @@ export const en = {
     noTrack: 'There is no track to show.',
     upload: { queued: 'Not uploaded yet', refused: 'Refused by the server' },
     taggedBy: 'Tagged by {{name}}',
-    copy: '{{name}} recorded this. The start and end of the track are hidden, so the charts cover only the part shown.',
+    copy: '{{name}} recorded this. The start and finish of the track are hidden, so the charts cover only the part shown.',
     gaps: 'GPS was lost for {{duration}}. The dashed {{distance}} is measured as the crow flies.',
     unranked: {
       title: 'Not counted for streaks or achievements',
@@ -89,7 +89,7 @@ export const en = {
     partialRoute: 'You moved on while paused, so only the longest unbroken part is saved.',
     unfitForRoute: 'A route must be between 100 m and 1,500 km long.',
     exportGpx: 'Export GPX',
-    exportGpxHint: 'The whole track, with its start and end',
+    exportGpxHint: 'The whole track, with its start and finish',
     fileName: 'ride-{{date}}',
     delete: 'Delete this ride',
     deleteTitle: 'Delete this ride?',

@@ -16,7 +16,7 @@ export const id = {
   cutOffTitle: 'Koneksi Anda terputus',
   cutOff: 'Halaman ini tidak bisa diperbarui, jadi isinya mungkin sudah lama. Kami terus mencoba menyambung.',
   noContact: {
-    title: (time) => `Tidak ada kontak sejak ${time}`,
+    title: (time) => `Tidak ada kabar sejak ${time}`,
     cause: 'Ponselnya berhenti mengirim. Bisa jadi sinyal hilang, baterai habis, atau terjadi sesuatu.',
   },
   noFix: {
