@@ -90,6 +90,20 @@ describe.skipIf(lacksRealData)('on the roads of Jakarta', () => {
     await phone.sees(ROAD_DATA_CREDIT);
     await phone.review('planner-loop');
 
+    const download = phone.page.waitForResponse(/routes\/[\w-]{36}$/);
+    await phone.press(t('common.save'));
+    await phone.sees(t('planner.naming.save'));
+    await phone.press(t('common.save'));
+    await (await download).finished();
+    await phone.sees(t('planner.saved'));
+    await phone.page.route(/routes\/[\w-]{36}$/, (route) => route.abort());
+    await phone.press(t('planner.saved'));
+    await phone.sees(t('routes.replay'));
+    await phone.page.unrouteAll();
+    await phone.press(t('routes.delete'));
+    await phone.press(t('common.delete'));
+    await phone.sees(t('common.save'));
+
     await phone.press(t('planner.share'));
     await phone.fill(t('routes.name'), 'Putaran Petojo');
     await phone.press(t('common.save'));

@@ -28,7 +28,7 @@ function Preview({ points, isHiding }) {
     [shown],
   );
   if (shown.length === 0) return <Notice kind="warning" message={t('routes.allHidden')} />;
-  return <MapView label={t('routes.preview')} fit={shown} lines={lines} style={FRAME} />;
+  return <MapView withStreets label={t('routes.preview')} fit={shown} lines={lines} style={FRAME} />;
 }
 
 export function RouteLinkScreen({

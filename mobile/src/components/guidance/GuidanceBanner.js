@@ -48,7 +48,8 @@ export function GuidanceBanner() {
   const outlook = useSelector((state) => state.guidance);
   if (!outlook) return null;
 
-  const { status, turn, alert, remainingM } = outlook;
+  const { status, turn, alert, remainingM, awayM } = outlook;
+  const distanceM = turn?.inM ?? awayM;
   const { title, detail } = describeCue(turn ?? { kind: status });
   const Icon = ICONS[turn?.direction ?? status];
   const [backgroundColor, ink] =
@@ -58,9 +59,9 @@ export function GuidanceBanner() {
       <Row style={[styles.banner, { backgroundColor }]}>
         <Stack gap={0} style={styles.sign}>
           <Icon color={ink} size={40} strokeWidth={2.5} />
-          {turn && (
+          {distanceM !== null && (
             <Text variant="strong" color={ink}>
-              {format.distance(toTens(turn.inM))}
+              {format.distance(toTens(distanceM))}
             </Text>
           )}
         </Stack>

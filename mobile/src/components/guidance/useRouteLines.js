@@ -1,10 +1,22 @@
 import { useSelector } from 'react-redux';
 import { useRider } from '../../data/hooks/useRider.js';
-import { tones } from '../../theme/index.js';
+import { colors, tones } from '../../theme/index.js';
 
-/** The route of a guided ride as lines for a dark map: one, or none. */
+const BRIGHT = { color: tones.dark.accent, width: 8 };
+const DIM = { color: colors.accent, width: 6 };
+
+/**
+ * The route of a guided ride as lines for a dark map. The stretch ahead stands out, because it alone tells which
+ * way to go where a loop begins or crosses itself.
+ */
 export function useRouteLines() {
   const { guidance } = useRider();
   const points = useSelector((state) => state.guidance && guidance.line());
-  return points ? [{ id: 'route', points, color: tones.dark.accent, width: 8 }] : [];
+  const stretch = useSelector((state) => state.guidance?.stretch);
+  if (!points) return [];
+  if (!stretch) return [{ id: 'route', points, ...BRIGHT }];
+  return [
+    { id: 'route', points, ...DIM },
+    { id: 'ahead', points: stretch, ...BRIGHT },
+  ];
 }

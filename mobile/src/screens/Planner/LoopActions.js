@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../components/index.js';
 import { RouteNameSheet } from '../../components/rides/RouteNameSheet.js';
-import { useSaveRoute } from '../../data/hooks/useRoutes.js';
+import { useRoutes, useSaveRoute } from '../../data/hooks/useRoutes.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useStartGuidedRide } from '../../hooks/useStartGuidedRide.js';
 
@@ -17,14 +17,13 @@ export function LoopActions({ loop: { id, polyline, lengthM, turns, warnings } }
   const navigation = useNavigation();
   const saveRoute = useSaveRoute();
   const startGuidedRide = useStartGuidedRide();
-  const [isSaved, setIsSaved] = useState(false);
+  const isSaved = useRoutes().routes.some((route) => route.id === id);
   const [naming, setNaming] = useState(null);
 
   const open = (screen) => navigation.navigate(screen, { id });
 
   async function save(name) {
     await saveRoute({ id, name, polyline });
-    setIsSaved(true);
     if (naming === 'share') open('RouteLink');
   }
 

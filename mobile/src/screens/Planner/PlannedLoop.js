@@ -7,7 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Metric, Notice, Row, Screen, Stack, Text, toast } from '../../components/index.js';
+import { Button, Metric, Notice, Row, Screen, Text, toast } from '../../components/index.js';
 import { MapView } from '../../components/map/MapView.js';
 import { WarningList } from '../../components/rides/WarningList.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
@@ -49,12 +49,7 @@ export function PlannedLoop({ loop, onAnother, onBack }) {
           onPress={() => onAnother().catch((error) => toast(describeError(error)))}
         />
       </Row>
-      <Stack gap={4} style={styles.frame}>
-        <MapView label={t('routes.map')} style={styles.map} {...overlays} />
-        <Text variant="caption" color="muted">
-          {ROAD_DATA_CREDIT}
-        </Text>
-      </Stack>
+      <MapView interactive withStreets label={t('routes.map')} style={styles.map} {...overlays} />
       <WarningList warnings={loop.warnings} />
       {approachM > NOTABLE_APPROACH_M && (
         <Notice message={t('planner.startsAway', { distance: format.distance(approachM) })} />
@@ -62,12 +57,14 @@ export function PlannedLoop({ loop, onAnother, onBack }) {
       {loop.repeatedM > loop.lengthM * NOTABLE_REPEATED_SHARE && (
         <Notice message={t('planner.repeats', { distance: format.distance(loop.repeatedM) })} />
       )}
+      <Text variant="caption" color="muted">
+        {ROAD_DATA_CREDIT}
+      </Text>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   figures: { justifyContent: 'space-between' },
-  frame: { flexGrow: 1 },
-  map: { flexGrow: 1, minHeight: 180, borderRadius: radii.card },
+  map: { flexGrow: 1, minHeight: 220, borderRadius: radii.card },
 });

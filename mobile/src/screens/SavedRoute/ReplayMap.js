@@ -45,6 +45,7 @@ export function ReplayMap({ points, warnings }) {
     <>
       <MapView
         interactive
+        withStreets
         label={t('routes.map')}
         fit={points}
         style={FRAME}

@@ -26,6 +26,13 @@ export function pointAt(route, atM) {
   return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
 }
 
+/** The points of a measured route between two distances along it. */
+export const stretchOf = (route, fromM, toM) => [
+  pointAt(route, fromM),
+  ...route.points.slice(segmentAt(route, fromM) + 1, segmentAt(route, toM) + 1),
+  pointAt(route, toM),
+];
+
 /** Where one segment comes nearest to `point`: `atM` along the route and `offM` away from it. */
 export function nearestOnSegment({ points, alongM }, index, point) {
   const from = points[index];

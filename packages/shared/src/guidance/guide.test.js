@@ -55,6 +55,32 @@ test("riding to a loop's start along its last stretch does not finish it", () =>
   ]);
 });
 
+test('a round trip that ends a street short of its start is not finished on the way there', () => {
+  const almostClosed = '0,0 1000,0 1000,1000 0,1000 0,200';
+  const { said } = ride(guideFor(almostClosed), `-400,600 0,600 ${almostClosed}`);
+  expect(said).toEqual(['left', 'left', 'left', 'finished']);
+});
+
+test('a rider who passes the finish on the way to the start is still guided', () => {
+  const oneWay = '0,0 1000,0 1000,1000 0,1000';
+  const { said } = ride(guideFor(oneWay), `300,1400 300,1000 0,1000 ${oneWay} 0,0 1000,0`);
+  expect(said).toEqual(['finished', 'left', 'left', 'finished']);
+});
+
+test('a rider is shown which way a loop sets off, and how far away the route is', () => {
+  const guide = guideFor(SQUARE);
+  const after = (text) => outlook(guide, ride(guide, text).state);
+  const { stretch, awayM } = after('0,0 6,0');
+  expect(awayM).toBeNull();
+  expect(haversineM(stretch.at(-1), at(506, 0))).toBeLessThan(2);
+  expect(after('0,0 800,0').stretch).toHaveLength(3);
+  expect(after('3000,500 2500,500')).toMatchObject({
+    status: 'approaching',
+    awayM: expect.closeTo(1500, -2),
+  });
+  expect(after('0,0 500,0 500,-700')).toMatchObject({ status: 'offRoute', awayM: expect.closeTo(700, -2) });
+});
+
 test('a junction that is passed twice has a prompt for each pass', () => {
   expect(ride(guideFor(EIGHT), EIGHT).said).toEqual(['left', 'right', 'right', 'right', 'left', 'finished']);
 });

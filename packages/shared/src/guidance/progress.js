@@ -11,6 +11,8 @@ const [ALIGNED_DEG, OPPOSED_DEG] = [50, 120];
 // A road can wind this much farther than the straight line between two fixes.
 const [WINDING, SLACK_M] = [1.5, 80];
 const CONFIRM_JUMP_M = 10;
+// The nearest box does not always hold the nearest segment.
+const NEAREST_BOXES = 16;
 
 // Each is weighed as so many metres away from the line.
 const OPPOSED_COST = 70;
@@ -24,6 +26,13 @@ export function indexRoute(route) {
   segments.finish();
   return { ...route, segments };
 }
+
+export const distanceToRouteM = (route, point) =>
+  Math.min(
+    ...route.segments
+      .neighbors(point.lng, point.lat, NEAREST_BOXES)
+      .map((index) => nearestOnSegment(route, index, point).offM),
+  );
 
 /** `seenAt` is where the rider was at `atM`, and `followedM` is how much of the route they really rode. */
 export const NO_PROGRESS = { atM: 0, followedM: 0, seenAt: null, anchor: null, heading: null, jumpToM: null };
