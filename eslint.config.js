@@ -7,8 +7,33 @@ import globals from 'globals';
 
 const TESTS = ['**/*.test.js', '**/test/**'];
 
-/** Imports run one way: nothing in `target` may import from the folders after it. */
 const mayNotImport = (target, ...from) => ({ target, from });
+
+/** Imports run one way: a folder of `root` may not import from one that is listed before it. */
+const layers = (root, names) =>
+  names
+    .split(' ')
+    .map((name) => `${root}/${name}`)
+    .map((folder, index, folders) => mayNotImport(folder, ...folders.slice(0, index)))
+    .slice(1);
+
+const ZONES = [
+  mayNotImport('packages/shared', 'server', 'mobile', 'web', 'scripts', 'bench'),
+  mayNotImport('server', 'mobile', 'web', 'scripts', 'bench'),
+  mayNotImport('mobile/src', 'server', 'web', 'scripts', 'bench'),
+  mayNotImport('web/src', 'server', 'mobile', 'scripts', 'bench'),
+  ...layers('packages/shared/src', 'api schemas guidance briefing map places text calc constants'),
+  ...layers(
+    'server',
+    'commands middleware routes realtime jobs services repositories roads tracks geo media lessons messaging db config lib',
+  ),
+  ...layers(
+    'mobile/src',
+    'navigation screens components hooks device runtime auth data store i18n theme lib',
+  ),
+  mayNotImport('server/routes', 'server/repositories'),
+  mayNotImport('mobile/src/device', 'mobile/src/runtime', 'mobile/src/data', 'mobile/src/store'),
+];
 
 export default [
   {
@@ -32,42 +57,11 @@ export default [
       'max-lines': ['error', 250],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import-x/named': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
     },
   },
-  {
-    ignores: TESTS,
-    rules: {
-      'import-x/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            mayNotImport('packages/shared', 'server', 'mobile', 'web'),
-            mayNotImport('server', 'mobile', 'web'),
-            mayNotImport('mobile/src', 'server', 'web'),
-            mayNotImport('web/src', 'server', 'mobile'),
-            mayNotImport('server/repositories', 'server/services', 'server/routes'),
-            mayNotImport('server/services', 'server/routes'),
-            mayNotImport('server/routes', 'server/repositories'),
-            mayNotImport('mobile/src/components', 'mobile/src/screens'),
-            mayNotImport('mobile/src/data', 'mobile/src/screens', 'mobile/src/components'),
-            mayNotImport(
-              'mobile/src/runtime',
-              'mobile/src/screens',
-              'mobile/src/components',
-              'mobile/src/device',
-            ),
-            mayNotImport(
-              'mobile/src/device',
-              'mobile/src/screens',
-              'mobile/src/components',
-              'mobile/src/runtime',
-            ),
-          ],
-        },
-      ],
-    },
-  },
+  { ignores: TESTS, rules: { 'import-x/no-restricted-paths': ['error', { zones: ZONES }] } },
   {
     files: ['mobile/**/*.js', 'web/**/*.{js,jsx}'],
     plugins: { react, 'react-hooks': reactHooks },

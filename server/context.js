@@ -1,9 +1,9 @@
 import { createSecretKey } from 'node:crypto';
+import { openBus } from './db/bus.js';
 import { openDatabase } from './db/index.js';
 import { createClock } from './lib/clock.js';
 import { createLog } from './lib/log.js';
 import { createMessenger } from './messaging/messenger.js';
-import { openBus } from './realtime/bus.js';
 import { lastingSecret } from './repositories/secrets.js';
 
 /** Everything that services need, which each takes as its first argument. */

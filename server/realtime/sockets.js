@@ -1,5 +1,5 @@
 import { WebSocketServer } from 'ws';
-import { BUS_GAP } from './bus.js';
+import { BUS_GAP } from '../db/bus.js';
 import { closeOnFailure } from './delivery.js';
 import { socketRoutes } from './socketRoutes.js';
 

@@ -1,4 +1,4 @@
-import { CHANNEL } from '../realtime/bus.js';
+import { CHANNEL } from '../db/bus.js';
 
 /** Carries a share's new position, or null when it has ended. */
 export const shareTopic = (id) => `live:${id}`;

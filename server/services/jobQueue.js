@@ -1,4 +1,4 @@
-import { publish } from '../realtime/bus.js';
+import { publish } from '../db/bus.js';
 import { insertJob } from '../repositories/jobs.js';
 
 export const JOB_ADDED = 'job';

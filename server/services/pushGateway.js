@@ -1,4 +1,4 @@
-import { publish } from '../realtime/bus.js';
+import { publish } from '../db/bus.js';
 import { findLinkedUsers } from '../repositories/sosAlerts.js';
 import { findNextWaiting, insertNotice } from '../repositories/sosNotices.js';
 import { enqueueJob } from './jobQueue.js';

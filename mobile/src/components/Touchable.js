@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { describeError } from '../i18n/describeError.js';
+import { toast } from '../lib/feedback.js';
 import { reportFault } from '../lib/reportFault.js';
 import { layout } from '../theme/index.js';
-import { toast } from './feedback/feedback.js';
 
 /** The base of everything that is pressed. If `onPress` fails, the rider is told. */
 export function Touchable({ label, role = 'button', disabled, onPress, style, ...props }) {

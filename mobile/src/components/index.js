@@ -1,9 +1,9 @@
+export { ask, toast } from '../lib/feedback.js';
 export { Button, IconButton } from './Button.js';
 export { Card } from './Card.js';
-export { Chip, ChipChoice, ChipStrip } from './Chip.js';
+export { ChipChoice, ChipStrip } from './Chip.js';
 export { EmptyState } from './EmptyState.js';
 export { Dialog } from './feedback/Dialog.js';
-export { ask, toast } from './feedback/feedback.js';
 export { Field } from './Field.js';
 export { IconDisc } from './IconDisc.js';
 export { ChoiceRow, ListRow, SwitchRow } from './ListRow.js';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask } from '../components/feedback/feedback.js';
+import { ask } from '../lib/feedback.js';
 
 /** Asks before a screen with unsaved content is left. Call the returned function once the content is saved. */
 export function useLeaveGuard(hasUnsavedContent) {

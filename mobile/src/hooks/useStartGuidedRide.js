@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ask, toast } from '../components/index.js';
 import { useRider } from '../data/hooks/useRider.js';
+import { ask, toast } from '../lib/feedback.js';
 
 /** Gives `start({polyline, turns, warnings, checkpoints, eventId, routeId})`, which opens the Record screen. */
 export function useStartGuidedRide() {

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedback } from '../../lib/feedback.js';
 import { colors, gutter, radii, shadows, tones } from '../../theme/index.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
 import { Dialog } from './Dialog.js';
-import { useFeedback } from './feedback.js';
 
 function Question({ title, message, yes, no, danger, answer }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { saveToGallery } from '../../device/gallery.js';
 import { shareFile } from '../../device/share.js';
+import { toast } from '../../lib/feedback.js';
 import { Button, IconButton } from '../Button.js';
-import { toast } from '../feedback/feedback.js';
 import { Row } from '../Stack.js';
 
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

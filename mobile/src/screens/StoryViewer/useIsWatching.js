@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { useFeedback } from '../../components/feedback/feedback.js';
 import { appState } from '../../device/appState.js';
+import { useFeedback } from '../../lib/feedback.js';
 
 /** Whether this screen has the rider's eyes: the app is in front, with no other screen or question over it. */
 export function useIsWatching() {
