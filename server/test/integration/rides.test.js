@@ -122,6 +122,7 @@ test.each([
   ],
   ['a point that is not one', { points: [null] }, 'points.0'],
   ['times in seconds', { points: good.points.map((point) => ({ ...point, t: point.t / 1000 })) }, 'points'],
+  ['points with the newest first', { points: good.points.toReversed() }, 'points'],
   ['an end before the start', { endedAt: '2020-01-01T00:00:00Z' }, 'endedAt'],
   ['too many points', { points: Array(200_001).fill(0) }, 'points'],
   [

@@ -46,6 +46,9 @@ const packedPoints = z
   })
   .superRefine((chunks, context) => void checkPoints(unpackTrack(chunks), context));
 
+// The filter would keep only the first of them, and save a ride of 0 m.
+const isNewestFirst = (points) => points?.length > 2 && points.slice(1).every(({ t }, i) => t < points[i].t);
+
 /** A finished ride with its `points`, or with the far smaller `packedPoints`. It gives the latter. */
 export const rideInput = z
   .object({
@@ -70,6 +73,10 @@ export const rideInput = z
   .refine(({ points, startedAt }) => !points?.length || !points.every(({ t }) => t < Date.parse(startedAt)), {
     path: ['points'],
     ...problem('invalid', 'Every point is from before startedAt; t must be in epoch milliseconds'),
+  })
+  .refine(({ points }) => !isNewestFirst(points), {
+    path: ['points'],
+    ...problem('invalid', 'Must be in order of time, the oldest first'),
   })
   .transform(({ points, ...ride }) => ({
     ...ride,
