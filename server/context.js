@@ -1,6 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { openBus } from './db/bus.js';
 import { openDatabase } from './db/index.js';
+import { refusePendingMigrations } from './db/migrations.js';
 import { createClock } from './lib/clock.js';
 import { createLog } from './lib/log.js';
 import { createMessenger } from './messaging/messenger.js';
@@ -12,6 +13,10 @@ export async function openContext(
   { clock = createClock(), log = createLog(config.logLevel), print } = {},
 ) {
   const db = await openDatabase(config, log);
+  await refusePendingMigrations(db).catch(async (error) => {
+    await db.close();
+    throw error;
+  });
   const messenger = createMessenger(config, print);
   const cleanUps = [() => db.close(), () => messenger.close()];
   const ctx = {

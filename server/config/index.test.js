@@ -45,4 +45,5 @@ test('production names each unsafe setting', () => {
   expect(settingsNamedBy(unsafe)).toEqual(Object.keys(unsafe));
   expect(settingsNamedBy({ ...unsafe, NODE_ENV: 'development' })).toEqual([]);
   expect(settingsNamedBy(SAFE)).toEqual([]);
+  expect(settingsNamedBy({ ...SAFE, PUBLIC_URL: 'https://example.com/ride' })).toEqual(['PUBLIC_URL']);
 });

@@ -15,6 +15,11 @@ const checksOf = (config) => [
     'set it to an https:// address; tokens and positions must not travel in the clear',
   ],
   [
+    'PUBLIC_URL',
+    /\/\/.+[/?#]/.test(config.publicUrl),
+    'leave out the path; the app and the shared pages load only from the root of a host',
+  ],
+  [
     'SMTP_URL',
     skipsCertificates(config.smtpUrl),
     'do not switch off TLS or its certificate check; mail carries sign-in codes',

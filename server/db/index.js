@@ -1,21 +1,17 @@
-import { mkdir } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-import { runner } from 'node-pg-migrate';
+import { access, constants, mkdir } from 'node:fs/promises';
+import { OperatorError } from '../lib/errors.js';
 import { openEmbedded, openInMemory } from './embedded.js';
+import { migrate } from './migrations.js';
 import { openPostgres } from './postgres.js';
 
-const migrate = (db, log) =>
-  db.withClient((dbClient) =>
-    runner({
-      dbClient,
-      dir: fileURLToPath(new URL('../migrations', import.meta.url)),
-      migrationsTable: 'schema_migrations',
-      direction: 'up',
-      singleTransaction: true,
-      advisoryLockMode: 'wait',
-      log: (message) => log.debug(message),
-    }),
-  );
+async function prepareDataDir(dataDir) {
+  try {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await access(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new OperatorError(`Cannot write to DATA_DIR: ${error.message}`);
+  }
+}
 
 function connect({ isInMemory, databaseUrl, dataDir }, log) {
   if (isInMemory) return openInMemory();
@@ -27,7 +23,7 @@ function connect({ isInMemory, databaseUrl, dataDir }, log) {
  * Rows have camelCase keys. Pass JSON as `JSON.stringify(value)` to a parameter cast `$1::text::jsonb`.
  */
 export async function openDatabase(config, log) {
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await prepareDataDir(config.dataDir);
   const db = await connect(config, log);
   try {
     if (config.migrateOnStart) await migrate(db, log);

@@ -51,6 +51,14 @@ function openPool(settings, { size, patienceMs }, outage) {
   return { handle: createHandle(runOn(pool), tx), close: () => pool.end() };
 }
 
+async function refuseNarrowEncoding(client) {
+  const [{ server_encoding: encoding }] = (await client.query('SHOW server_encoding')).rows;
+  // SQL_ASCII, which `initdb` chooses on a machine with no locale, stores UTF-8 unchanged.
+  if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+    throw new OperatorError(`The database in DATABASE_URL is encoded as ${encoding}: create it as UTF8`);
+  }
+}
+
 /** A PostgreSQL server. Connections that it drops are replaced, the listening one too. */
 export async function openPostgres(connectionString, log) {
   const outage = watchForOutage(log);
@@ -71,7 +79,7 @@ export async function openPostgres(connectionString, log) {
     return work(client).finally(() => client.end());
   }
 
-  await withClient((client) => client.query('SELECT 1'));
+  await withClient(refuseNarrowEncoding);
   const [ordinary, urgent] = [ORDINARY, URGENT].map((limits) => openPool(settings, limits, outage));
   const closers = [ordinary.close, urgent.close];
 

@@ -4,7 +4,7 @@ export const logRequests = (log) => (req, res, next) => {
   res.on('finish', () => {
     const entry = {
       method: req.method,
-      route: req.route?.path,
+      route: req.route?.path.toString(),
       status: res.statusCode,
       ms: Math.round(performance.now() - startedAt),
     };

@@ -9,9 +9,12 @@ export async function replaceNameKeys(db, { id, regionCode }, rows) {
   );
 }
 
+// Not `chr()`, which refuses it in a database encoded as SQL_ASCII.
+const LAST_CHARACTER = '\u{10FFFF}';
+
 const turnsWhere = (condition) => `
   SELECT user_id, row_number() OVER (ORDER BY key, user_id ROWS UNBOUNDED PRECEDING) AS turn FROM name_keys
-  WHERE ${condition} AND key >= prefix AND key < prefix || chr(1114111) AND shared_length < length(prefix)
+  WHERE ${condition} AND key >= prefix AND key < prefix || '${LAST_CHARACTER}' AND shared_length < length(prefix)
     AND user_id <> $1 AND user_id NOT IN (TABLE hidden)
   ORDER BY key, user_id LIMIT $3`;
 

@@ -7,12 +7,18 @@ import { allEndpoints } from '@cyclist-safety/shared/contract';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../../scripts/lib/localPostgres.js';
+import { loadConfig } from '../../config/index.js';
+import { OperatorError } from '../../lib/errors.js';
+import { startServer } from '../../server.js';
 import { createClient, newPhone, signIn } from '../support/client.js';
 import { createStorage } from '../support/database.js';
 import { uploadPhoto } from '../support/photos.js';
 import { rideBody } from '../support/rideBody.js';
 import { runServeCommand } from '../support/serveCommand.js';
+import { startTestServer } from '../support/testServer.js';
 import { useTestServer } from '../support/useTestServer.js';
+
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 // Nothing listens at the gateway's port, so texts stay undelivered.
 const server = await useTestServer({
@@ -55,6 +61,39 @@ test('behind a proxy, limits go by the address that the proxy saw and not one th
   const keys = (await server.ctx.db.query('SELECT key FROM rate_limits')).map(({ key }) => key).join();
   expect(keys).toContain('auth.requestCode:203.0.113.9');
   expect(keys).not.toContain('198.51.100.1');
+});
+
+async function expectRefusal(env, words) {
+  const error = await startServer(loadConfig({ PORT: '0', ...env })).catch((refusal) => refusal);
+  expect(error).toBeInstanceOf(OperatorError);
+  expect(error.message).toContain(words);
+}
+
+test('a server that cannot use its storage names the setting to mend', async () => {
+  const { env, remove } = await createStorage();
+  onTestFinished(remove);
+  await expectRefusal({ ...env, DATA_DIR: `${process.execPath}/data` }, 'DATA_DIR');
+  await expectRefusal({ ...env, MIGRATE_ON_START: 'false' }, 'MIGRATE_ON_START');
+});
+
+test.runIf(POSTGRES_URL)('a database made with no locale works, and a Latin one is refused', async () => {
+  async function storageIn(encoding) {
+    const { env, remove } = await createStorage(
+      POSTGRES_URL,
+      `TEMPLATE template0 LOCALE 'C' ENCODING ${encoding}`,
+    );
+    onTestFinished(remove);
+    return env;
+  }
+  await expectRefusal(await storageIn('LATIN1'), 'UTF8');
+  const { DATABASE_URL } = await storageIn('SQL_ASCII');
+  const plain = await startTestServer({ DATABASE_URL });
+  onTestFinished(plain.close);
+  const [sari, budi] = [await plain.signIn(), await plain.signIn()];
+  await sari.patch('/me', { displayName: 'Sari Иванова' });
+  for (const typed of ['sari', 'иванвоа']) {
+    expect((await budi.get(`/users?q=${typed}`)).body.items).toMatchObject([{ displayName: 'Sari Иванова' }]);
+  }
 });
 
 test('a server that is told to stop finishes its calls, and its backup restores elsewhere', async () => {

@@ -23,7 +23,7 @@ export async function askDatabase(serverUrl, sql) {
 }
 
 /** Settings for an empty database and data folder: on PostgreSQL if there is a URL, else embedded. */
-export async function createStorage(serverUrl = process.env.TEST_DATABASE_URL) {
+export async function createStorage(serverUrl = process.env.TEST_DATABASE_URL, databaseOptions = '') {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'cyclist-safety-'));
   const removeFolder = () => rm(DATA_DIR, { recursive: true, force: true });
   if (!serverUrl) {
@@ -31,7 +31,7 @@ export async function createStorage(serverUrl = process.env.TEST_DATABASE_URL) {
     return { env: { DATA_DIR }, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await askDatabase(serverUrl, `CREATE DATABASE ${name}`);
+  await askDatabase(serverUrl, `CREATE DATABASE ${name} ${databaseOptions}`);
   return {
     env: { DATA_DIR, DATABASE_URL: new URL(name, serverUrl).href },
     remove: () => Promise.all([removeFolder(), askDatabase(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`)]),
