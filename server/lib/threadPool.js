@@ -50,6 +50,7 @@ export function createThreadPool(file, workerData, size = MAX_WORKERS) {
       dispatch();
       return outcome;
     },
+    countUnfinished: () => unfinished.size,
     /** Ends the threads once the jobs in hand are done. */
     async close() {
       while (unfinished.size > 0) await Promise.allSettled(unfinished);

@@ -6,6 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { packTrack, unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
 import { DAY_MS } from '@cyclist-safety/shared/constants/time';
 import { expect, test } from 'vitest';
+import { readRideUpload } from '../../tracks/trackWork.js';
 import { rideBody } from '../support/rideBody.js';
 import { useTestServer } from '../support/useTestServer.js';
 
@@ -190,4 +191,15 @@ test('a long upload waits on disk, and leaves nothing there when it is abandoned
   await expect.poll(waitingFiles).toHaveLength(1);
   upload.destroy();
   await expect.poll(waitingFiles).toEqual([]);
+});
+
+test('long rides are put off while the queue is full, and taken once it has room', async () => {
+  const bytes = Buffer.from(JSON.stringify(rideBody({ fixEverySec: 1 })));
+  const read = () =>
+    readRideUpload(server.ctx, { bytes }).then(
+      () => 200,
+      ({ status }) => status,
+    );
+  expect(await Promise.all(Array.from({ length: 34 }, read))).toEqual([...Array(32).fill(200), 429, 429]);
+  expect(await read()).toBe(200);
 });
