@@ -4,10 +4,12 @@ import { z } from 'zod';
 import { OperatorError } from '../lib/errors.js';
 
 const urlOf = (...protocols) =>
-  z.url({
-    protocol: new RegExp(`^(${protocols.join('|')})$`),
-    error: `must be a URL that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
-  });
+  z
+    .url({
+      protocol: new RegExp(`^(${protocols.join('|')})$`),
+      error: `must be a URL that starts with ${protocols.map((name) => `${name}://`).join(' or ')}`,
+    })
+    .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must be percent-encoded: write % as %25');
 
 const accountList = z.string().transform((list, context) =>
   list

@@ -30,6 +30,7 @@ test('every faulty setting is named at once', () => {
     TRUSTED_PROXIES: 'loopback, 0.0.0.0/0',
     ADMIN_ACCOUNTS: '110',
     SMPP_URL: 'gateway:2775',
+    S3_URL: 'https://key:100%secret@store.example.com/photos',
   };
   expect(settingsNamedBy(faulty)).toEqual(Object.keys(faulty));
 });

@@ -1,3 +1,4 @@
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { UPDATE_EVERY_MS } from '@cyclist-safety/shared/constants/live';
 import { createBatcher } from '../lib/batcher.js';
 import { perServer, urgently } from '../lib/context.js';
@@ -8,8 +9,6 @@ import { closeOnFailure, createSocketQueue, sendJson } from './delivery.js';
 const NORMAL_CLOSURE = 1000;
 const LONGEST_SILENCE_MS = 2 * UPDATE_EVERY_MS;
 
-const iso = (time) => new Date(time).toISOString();
-
 // A link's viewers share one read, or a much-watched one would take every connection that is kept for SOS.
 const sosReader = perServer((ctx) =>
   createBatcher((slugs) => {
@@ -19,7 +18,7 @@ const sosReader = perServer((ctx) =>
 );
 
 function withPosition(share, position) {
-  const times = { lastAt: iso(position.lastAt), heardAt: iso(position.heardAt) };
+  const times = { lastAt: toIso(position.lastAt), heardAt: toIso(position.heardAt) };
   return times.lastAt < share.lastAt ? share : { ...share, ...position, ...times };
 }
 

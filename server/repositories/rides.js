@@ -1,3 +1,5 @@
+import { toIso } from '@cyclist-safety/shared/calc/units';
+
 const RIDES = `SELECT r.*, tagger.display_name AS tagged_by_name, coalesce(t.outline, '[]') AS outline
   FROM rides r
   LEFT JOIN users tagger ON tagger.id = r.tagged_by AND tagger.deleted_at IS NULL
@@ -18,8 +20,8 @@ export const insertRide = (db, ride) =>
       ride.id,
       ride.userId,
       ride.title,
-      new Date(ride.startedAt).toISOString(),
-      new Date(ride.endedAt).toISOString(),
+      toIso(ride.startedAt),
+      toIso(ride.endedAt),
       ride.distanceM,
       ride.movingSec,
       ride.avgKmh,

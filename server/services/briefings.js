@@ -2,6 +2,7 @@ import { compileBriefing } from '@cyclist-safety/shared/briefing/compileBriefing
 import { pathLengthM } from '@cyclist-safety/shared/calc/geo';
 import { corridorBoxes, hazardsOnRoute } from '@cyclist-safety/shared/calc/hazardsOnRoute';
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { nearestPlace } from '../geo/places.js';
 import { invalidField } from '../lib/errors.js';
@@ -16,7 +17,7 @@ export async function surveyPlan(ctx, plan) {
   if (!start) throw invalidField('routePolyline', 'startsAbroad', 'The route must start in Indonesia');
   return {
     ...plan,
-    startsAt: new Date(plan.startsAt).toISOString(),
+    startsAt: toIso(plan.startsAt),
     regionCode: start.regionCode,
     startPlace: start.name,
     lengthM: Math.round(pathLengthM(points)),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { SHARE_LIFETIME_MS } from '@cyclist-safety/shared/constants/live';
 import { createBatcher } from '../lib/batcher.js';
 import { inTransaction, perServer } from '../lib/context.js';
@@ -20,8 +21,6 @@ import { findRider } from './sessions.js';
 
 const LARGEST_BATCH = 500;
 
-const iso = (time) => new Date(time).toISOString();
-
 const positionWriter = perServer(({ db, clock }) =>
   createBatcher((positions) => storePositions(db.urgent, positions, clock.iso()), LARGEST_BATCH),
 );
@@ -29,10 +28,10 @@ const positionWriter = perServer(({ db, clock }) =>
 async function openShare({ db, clock }, userId, id) {
   await lockRiderShares(db, userId);
   const now = clock.now();
-  const known = await (id ? findOwnShare(db, userId, id) : findRunningShare(db, userId, iso(now)));
+  const known = await (id ? findOwnShare(db, userId, id) : findRunningShare(db, userId, toIso(now)));
   if (known) return known;
   await endRiderShares(db, userId);
-  const times = { startedAt: iso(now), expiresAt: iso(now + SHARE_LIFETIME_MS) };
+  const times = { startedAt: toIso(now), expiresAt: toIso(now + SHARE_LIFETIME_MS) };
   const share = await insertShare(db, { id: id ?? randomUUID(), userId, slug: newSlug(), ...times });
   if (!share) throw idTaken();
   return share;
@@ -56,9 +55,11 @@ export const stopShare = async (ctx, user, slug) =>
 function timesOf({ at, sentAt }, now) {
   const reported = at ? Date.parse(at) : now;
   const isCorrected = at && sentAt;
-  const fixAt = iso(Math.max(0, Math.min(now, isCorrected ? reported + now - Date.parse(sentAt) : reported)));
+  const fixAt = toIso(
+    Math.max(0, Math.min(now, isCorrected ? reported + now - Date.parse(sentAt) : reported)),
+  );
   return isCorrected
-    ? { at: fixAt, phoneAt: iso(reported), heardAt: iso(now) }
+    ? { at: fixAt, phoneAt: toIso(reported), heardAt: toIso(now) }
     : { at: fixAt, phoneAt: fixAt, heardAt: fixAt };
 }
 

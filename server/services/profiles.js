@@ -1,6 +1,7 @@
 import { localDate } from '@cyclist-safety/shared/calc/localTime';
 import { rideTotals } from '@cyclist-safety/shared/calc/rideTotals';
 import { standingDates } from '@cyclist-safety/shared/calc/streak';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { HOUR_MS } from '@cyclist-safety/shared/constants/time';
 import { readTimeCursor, toPage } from '../lib/paging.js';
@@ -16,7 +17,7 @@ const SUGGESTION_COUNT = 20;
 // The exact moment would tell others when a rider gets home, and which approved hazard they reported.
 const toDayOnly = (zone) => (earned) => ({
   ...earned,
-  earnedAt: new Date(Date.parse(localDate(earned.earnedAt, zone)) - zone.offsetHours * HOUR_MS).toISOString(),
+  earnedAt: toIso(Date.parse(localDate(earned.earnedAt, zone)) - zone.offsetHours * HOUR_MS),
 });
 
 export async function readRiderProfile(ctx, user, riderId) {

@@ -1,6 +1,6 @@
 import { pathLengthM } from '@cyclist-safety/shared/calc/geo';
-import { toKm } from '@cyclist-safety/shared/briefing/units';
 import { corridorBoxes, hazardsOnRoute, passesOf } from '@cyclist-safety/shared/calc/hazardsOnRoute';
+import { toKm } from '@cyclist-safety/shared/calc/units';
 import { nearestPlace } from '../geo/places.js';
 import { findDangersIn } from '../repositories/hazards.js';
 

@@ -1,11 +1,10 @@
 import { isOnEarth } from '@cyclist-safety/shared/calc/fix';
 import { NO_POSITION } from '@cyclist-safety/shared/calc/sosPosition';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { DAY_MS, MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 const LONGEST_BELIEVABLE_DELAY_MS = 365 * DAY_MS;
-
-const iso = (ms) => new Date(ms).toISOString();
 
 /** Reads what a phone reports of an SOS. Its clock is corrected and never held against it. */
 export function readReport(body, now) {
@@ -28,10 +27,10 @@ export function readReport(body, now) {
   }
 
   return {
-    createdAt: iso(createdAt),
-    resolvedAt: body.resolvedAt ? iso(onServerClock(body.resolvedAt)) : null,
+    createdAt: toIso(createdAt),
+    resolvedAt: body.resolvedAt ? toIso(onServerClock(body.resolvedAt)) : null,
     position: isOnEarth(body)
-      ? { lat: body.lat, lng: body.lng, accuracyM: body.accuracyM ?? null, fixAt: iso(fixTime()) }
+      ? { lat: body.lat, lng: body.lng, accuracyM: body.accuracyM ?? null, fixAt: toIso(fixTime()) }
       : NO_POSITION,
   };
 }

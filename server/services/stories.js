@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { MAX_LIVE_STORIES, STORY_LIFE_MS } from '@cyclist-safety/shared/constants/stories';
 import { id as uuid, timestamp } from '@cyclist-safety/shared/schemas/common';
 import { z } from 'zod';
@@ -22,7 +23,7 @@ const FEED_POSITION = z.tuple([timestamp, z.int32(), timestamp, uuid, timestamp,
 
 async function addStory(ctx, user, { id, mediaKey, caption }) {
   const createdAt = ctx.clock.iso();
-  const expiresAt = new Date(Date.parse(createdAt) + STORY_LIFE_MS).toISOString();
+  const expiresAt = toIso(Date.parse(createdAt) + STORY_LIFE_MS);
   if ((await countRunningStories(ctx.db, user.id, createdAt)) >= MAX_LIVE_STORIES) {
     throw new ApiError(
       409,

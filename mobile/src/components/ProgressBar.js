@@ -1,3 +1,4 @@
+import { clamp } from '@cyclist-safety/shared/calc/clamp';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../theme/index.js';
 import { useTone } from '../theme/Tone.js';
@@ -5,7 +6,7 @@ import { useTone } from '../theme/Tone.js';
 /** `share` runs from 0 to 1. */
 export function ProgressBar({ label, share, color = colors.accent, height = 8, style }) {
   const tone = useTone();
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
     <View
       accessible

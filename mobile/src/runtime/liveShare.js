@@ -1,4 +1,5 @@
 import { isPrecise } from '@cyclist-safety/shared/calc/fix';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { STALE_AFTER_MS, UPDATE_EVERY_MS } from '@cyclist-safety/shared/constants/live';
 import { SECOND_MS } from '@cyclist-safety/shared/constants/time';
 import { contract } from '@cyclist-safety/shared/contract';
@@ -15,8 +16,6 @@ const SHARE_KEY = 'live/share';
 const ENDED_NOTICE = 'live-ended';
 const SEND_TIMEOUT_MS = 10 * SECOND_MS;
 const PRECISE_FIX_WINS_FOR_MS = 15 * SECOND_MS;
-
-const iso = (time) => new Date(time).toISOString();
 
 /** Sends the rider's position to their live link, with or without a ride or a screen. */
 export function createLiveShare(rider) {
@@ -52,7 +51,7 @@ export function createLiveShare(rider) {
 
   async function send(current) {
     const { lat, lng, accuracyM, t } = current.fix;
-    const body = { lat, lng, accuracyM, at: iso(t), sentAt: iso(clock.now()) };
+    const body = { lat, lng, accuracyM, at: toIso(t), sentAt: toIso(clock.now()) };
     try {
       await rider.api(contract.live.move, {
         params: { slug: current.share.slug },

@@ -1,8 +1,7 @@
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
 import { encodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { DAY_MS } from '@cyclist-safety/shared/constants/time';
-
-const MONAS = { lat: -6.1754, lng: 106.8272 };
+import { MONAS } from './rideBody.js';
 
 /** A local time such as `05:30`, on a Sunday one to two weeks after `now`. */
 export function nextSundayAt(time, { offset = '+07:00', now = Date.now() } = {}) {

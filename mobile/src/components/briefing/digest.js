@@ -1,4 +1,4 @@
-import { toKm } from '@cyclist-safety/shared/briefing/units';
+import { toKm } from '@cyclist-safety/shared/calc/units';
 
 const SEVERITY_ORDER = ['danger', 'caution', 'advice'];
 const CLUSTER_KM = 5;

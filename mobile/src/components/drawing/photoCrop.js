@@ -1,9 +1,9 @@
+import { clamp } from '@cyclist-safety/shared/calc/clamp';
+
 const MAX_ZOOM = 3;
 
 /** How a photo lies in its frame. `x` and `y` say how much of the part that is cut off lies left and above. */
 export const CENTRED = { x: 0.5, y: 0.5, zoom: 1 };
-
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 /** The part of a photo, in its own pixels, that covers a frame. */
 export function cropOf(photo, { x, y, zoom }, frame) {

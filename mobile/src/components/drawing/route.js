@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, offsetPoint, RADIANS_PER_DEGREE } from '@cyclist-safety/shared/calc/geo';
+import { METRES_PER_DEGREE, offsetPoint, squeezeAt } from '@cyclist-safety/shared/calc/geo';
 import { essentialIndices } from '@cyclist-safety/shared/calc/simplify';
 import { circle, fill, polyline, stroke } from './shapes.js';
 
@@ -9,7 +9,7 @@ const MOST_ROUTE_POINTS = 1200;
 
 /** `{lat, lng}` points as metres east and south of `origin`. */
 export function flatten(origin, points) {
-  const eastScale = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  const eastScale = METRES_PER_DEGREE * squeezeAt(origin.lat);
   return points.map(({ lat, lng }) => ({
     x: (lng - origin.lng) * eastScale,
     y: (origin.lat - lat) * METRES_PER_DEGREE,

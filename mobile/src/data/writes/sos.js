@@ -1,3 +1,4 @@
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { contract } from '@cyclist-safety/shared/contract';
 import { defineWrite } from '../outbox/defineWrite.js';
 import { unlessGone } from '../outbox/unlessGone.js';
@@ -5,7 +6,7 @@ import { unlessGone } from '../outbox/unlessGone.js';
 const { sos } = contract;
 const urgent = { lane: 'sos', isUrgent: true, refreshes: [] };
 
-const stamped = (rider, body) => ({ ...body, sentAt: new Date(rider.device.clock.now()).toISOString() });
+const stamped = (rider, body) => ({ ...body, sentAt: toIso(rider.device.clock.now()) });
 
 export const sosCreation = defineWrite(sos.create, {
   ...urgent,

@@ -1,6 +1,7 @@
 import { packTrack, unpackTrack } from '@cyclist-safety/shared/calc/packedTrack';
 import { dateRide, describeTrack, measureRide } from '@cyclist-safety/shared/calc/ride';
 import { summariseTrack } from '@cyclist-safety/shared/calc/track';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { contract } from '@cyclist-safety/shared/contract';
 import { isRefusal } from '../../data/client.js';
@@ -66,8 +67,8 @@ export function createRides(rider) {
     ) {
       // The phone's clock may have been changed during the ride, and that must not get it refused.
       const startTime = Math.min(new Date(times.startedAt).getTime(), points[0]?.t ?? Infinity);
-      const startedAt = new Date(startTime).toISOString();
-      const endedAt = new Date(Math.max(new Date(times.endedAt).getTime(), startTime)).toISOString();
+      const startedAt = toIso(startTime);
+      const endedAt = toIso(Math.max(new Date(times.endedAt).getTime(), startTime));
       const fields = { id, title, startedAt, endedAt, routeId, eventId };
       const chunks = packTrack(points);
       const { packedPoints, gaps, start, ...figures } = describeTrack(track ?? summariseTrack(points));

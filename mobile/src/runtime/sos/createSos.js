@@ -1,3 +1,4 @@
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { contract } from '@cyclist-safety/shared/contract';
 import { sosCreation, sosToNewContact, sosUpdate } from '../../data/writes/sos.js';
 import { newId } from '../../lib/newId.js';
@@ -33,7 +34,7 @@ export function createSos(rider) {
     return {
       id: newId(),
       trigger,
-      createdAt: new Date(now).toISOString(),
+      createdAt: toIso(now),
       ...positionFrom(rider.locator.lastFix(), now),
       delivered: 'queued',
       recipients: [],
@@ -93,7 +94,7 @@ export function createSos(rider) {
   async function resolve() {
     const event = openEvent.get();
     if (!event) return;
-    const resolvedAt = new Date(clock.now()).toISOString();
+    const resolvedAt = toIso(clock.now());
     close();
     await openEvent.queue(sosUpdate, { params: { id: event.id }, body: { resolvedAt } });
     // A contact who was alarmed by the rider's own text may hear the good news no other way.

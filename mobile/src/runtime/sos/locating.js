@@ -1,4 +1,5 @@
 import { gradePosition, NO_POSITION } from '@cyclist-safety/shared/calc/sosPosition';
+import { toIso } from '@cyclist-safety/shared/calc/units';
 import { sosUpdate } from '../../data/writes/sos.js';
 
 const FIRST_FIX_WAIT_MS = 2000;
@@ -9,7 +10,7 @@ export const positionIn = ({ lat, lng, accuracyM, fixAt }) => ({ lat, lng, accur
 /** A fix dated in the future was taken before the clock was set back, and must not pass for a fresh one. */
 export function positionFrom(fix, now) {
   if (!fix) return NO_POSITION;
-  const fixAt = new Date(now - Math.abs(now - fix.t)).toISOString();
+  const fixAt = toIso(now - Math.abs(now - fix.t));
   return { lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM >= 0 ? fix.accuracyM : null, fixAt };
 }
 
@@ -37,7 +38,7 @@ export function startLocating({ device, locator }, openEvent) {
     if (!fix || cleanUps.length === 0) return;
     const known = openEvent.get();
     const position = positionFrom(fix, clock.now());
-    const grade = gradePosition({ ...position, createdAt: new Date(clock.now()).toISOString() });
+    const grade = gradePosition({ ...position, createdAt: toIso(clock.now()) });
     const isNews =
       grade === 'good' || !isUsable(gradePosition(known)) || position.accuracyM < known.accuracyM / 2;
     if (!isUsable(grade) || !isNews) return;

@@ -17,7 +17,7 @@ import { OptionsSheet } from './OptionsSheet.js';
 import { PhotoPlacer } from './PhotoPlacer.js';
 import { PhotoSheet } from './PhotoSheet.js';
 import { useCard } from './useCard.js';
-import { usePhoto } from './usePhoto.js';
+import { useCardPhoto } from './useCardPhoto.js';
 
 export function CardEditor({ kit, ride, choices, choose }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function CardEditor({ kit, ride, choices, choose }) {
   // Never remembered: showing the ends of one ride must not show the next one's, which may start at home.
   const [hidesEnds, setHidesEnds] = useState(true);
   const [tool, setTool] = useState(null);
-  const { photo, pick, place, remove } = usePhoto(kit);
+  const { photo, pick, place, remove } = useCardPhoto(kit);
   const { card, pictureOf } = useCard(kit, ride, choices, { hidesEnds, photo });
   const { layout } = choices;
   const picture = pictureOf(layout);

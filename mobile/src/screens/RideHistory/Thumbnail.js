@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@cyclist-safety/shared/calc/geo';
+import { squeezeAt } from '@cyclist-safety/shared/calc/geo';
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { useMemo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -9,7 +9,7 @@ const MARGIN = 12;
 
 function pathOf(outline) {
   const pieces = outline.map(decodePolyline);
-  const squeeze = Math.cos(pieces[0]?.[0].lat * RADIANS_PER_DEGREE);
+  const squeeze = squeezeAt(pieces[0]?.[0].lat);
   const flat = pieces.map((piece) => piece.map(({ lat, lng }) => [lng * squeeze, -lat]));
   const ranges = [0, 1].map((axis) => {
     const values = flat.flat().map((point) => point[axis]);

@@ -1,10 +1,10 @@
 import { measureRoute } from '../calc/routeMeasure.js';
+import { toIso, toKm } from '../calc/units.js';
 import { CHECKPOINT_STOP_MIN } from '../constants/events.js';
 import { placeCheckpoints } from './checkpoints.js';
 import { ETIQUETTE_RULES } from './etiquetteRules.js';
 import { everyPass } from './passes.js';
 import { createTimetable } from './timetable.js';
-import { toIso, toKm } from './units.js';
 import { WARNING_RULES } from './warningRules.js';
 
 const applyRules = (rules, ride) =>

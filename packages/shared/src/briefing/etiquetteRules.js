@@ -1,4 +1,4 @@
-import { toKm } from './units.js';
+import { toKm } from '../calc/units.js';
 
 const LONG_RIDE_M = 50_000;
 

@@ -1,3 +1,4 @@
+import { clamp } from '../calc/clamp.js';
 import { CHECKPOINT_STOP_MIN } from '../constants/events.js';
 import { HOUR_MS, MINUTE_MS } from '../constants/time.js';
 
@@ -15,8 +16,8 @@ export function createTimetable({ startTime, lengthM, paceKmh, stopsM }) {
 
   function distanceAt(time) {
     let ridingMs = time - startTime;
-    for (const halt of halts) ridingMs -= Math.min(STOP_MS, Math.max(0, ridingMs - halt * msPerMetre));
-    return Math.min(lengthM, Math.max(0, ridingMs / msPerMetre));
+    for (const halt of halts) ridingMs -= clamp(ridingMs - halt * msPerMetre, 0, STOP_MS);
+    return clamp(ridingMs / msPerMetre, 0, lengthM);
   }
 
   return { startTime, finishTime: timeAt(lengthM), timeAt, distanceAt };

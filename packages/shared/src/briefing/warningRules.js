@@ -1,8 +1,8 @@
 import { wallClock } from '../calc/localTime.js';
 import { pointAt } from '../calc/routeMeasure.js';
+import { toIso, toKm } from '../calc/units.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constants/time.js';
 import { isDarkAt, midnightBefore, sunTimes } from './daylight.js';
-import { toIso, toKm } from './units.js';
 
 const DAYTIME_HOURS = [6, 18];
 const HOT_HOURS = [10, 15];

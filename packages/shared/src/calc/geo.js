@@ -2,6 +2,9 @@ const EARTH_RADIUS_M = 6371008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+/** How much shorter a degree of longitude is than one of latitude. */
+export const squeezeAt = (lat) => Math.cos(lat * RADIANS_PER_DEGREE);
+
 /** Great-circle distance between two `{lat, lng}` points. */
 export function haversineM(from, to) {
   const sinLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
@@ -20,7 +23,7 @@ export function pathLengthM(points) {
 export function offsetPoint(origin, eastM, northM) {
   return {
     lat: origin.lat + northM / METRES_PER_DEGREE,
-    lng: origin.lng + eastM / (METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+    lng: origin.lng + eastM / (METRES_PER_DEGREE * squeezeAt(origin.lat)),
   };
 }
 

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { HAZARD_REACH_M } from '../constants/hazards.js';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './geo.js';
+import { METRES_PER_DEGREE, squeezeAt } from './geo.js';
 import { boundsOf, chainsOf, toPoint } from './geometry.js';
 import { isInsideRings } from './rings.js';
 import { measureRoute, pointAt } from './routeMeasure.js';
@@ -12,10 +12,10 @@ const MOST_CORRIDOR_BOXES = 1000;
 const SAME_PASS_M = 100;
 
 const measure = (points) => measureRoute(points.length > 1 ? points : [points[0], points[0]]);
-const squeezeAt = (lat) => Math.max(0.01, Math.cos(lat * RADIANS_PER_DEGREE));
+const flooredSqueezeAt = (lat) => Math.max(0.01, squeezeAt(lat));
 
 function padded(west, south, east, north) {
-  const across = REACH_DEGREES / squeezeAt(Math.max(north, -south) + REACH_DEGREES);
+  const across = REACH_DEGREES / flooredSqueezeAt(Math.max(north, -south) + REACH_DEGREES);
   return [west - across, south - REACH_DEGREES, east + across, north + REACH_DEGREES];
 }
 
@@ -61,7 +61,7 @@ function besideEdge(x, y, dx, dy, edgeX, edgeY) {
 
 /** The shares of the segment `from`-`to` between which it is within reach of the edge `a`-`b`, or null. */
 function shareWithinReach(from, to, a, b) {
-  const squeeze = squeezeAt((a[1] + b[1]) / 2);
+  const squeeze = flooredSqueezeAt((a[1] + b[1]) / 2);
   const [x, y] = [(from.lng - a[0]) * squeeze, from.lat - a[1]];
   const [dx, dy] = [(to.lng - from.lng) * squeeze, to.lat - from.lat];
   const [edgeX, edgeY] = [(b[0] - a[0]) * squeeze, b[1] - a[1]];

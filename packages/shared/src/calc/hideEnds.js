@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, offsetPoint, RADIANS_PER_DEGREE } from './geo.js';
+import { METRES_PER_DEGREE, offsetPoint, squeezeAt } from './geo.js';
 
 export const HIDDEN_RADIUS_M = 500;
 const LARGEST_SHIFT_M = 200;
@@ -32,7 +32,7 @@ function zoneAround(place, privacyKey) {
   const angle = 4 * Math.PI * shareAt(place, 'angle', privacyKey);
   const shiftM = LARGEST_SHIFT_M * Math.sqrt(shareAt(place, 'shift', privacyKey));
   const centre = offsetPoint(place, shiftM * Math.cos(angle), shiftM * Math.sin(angle));
-  return { ...centre, metresPerDegreeEast: METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS_PER_DEGREE) };
+  return { ...centre, metresPerDegreeEast: METRES_PER_DEGREE * squeezeAt(centre.lat) };
 }
 
 /** The shares of the way from `from` to `to` at which it enters and leaves a zone, or null if it stays out. */

@@ -1,4 +1,5 @@
-import { haversineM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './geo.js';
+import { clamp } from './clamp.js';
+import { haversineM, METRES_PER_DEGREE, squeezeAt } from './geo.js';
 
 /** A line with the distance from its start to each of its points. */
 export function measureRoute(points) {
@@ -22,7 +23,7 @@ export function pointAt(route, atM) {
   const { points, alongM } = route;
   const index = segmentAt(route, atM);
   const [from, to] = [points[index], points[index + 1]];
-  const share = Math.min(1, Math.max(0, (atM - alongM[index]) / (alongM[index + 1] - alongM[index] || 1)));
+  const share = clamp((atM - alongM[index]) / (alongM[index + 1] - alongM[index] || 1), 0, 1);
   return { lat: from.lat + (to.lat - from.lat) * share, lng: from.lng + (to.lng - from.lng) * share };
 }
 
@@ -37,7 +38,7 @@ export const stretchOf = (route, fromM, toM) => [
 export function nearestOnSegment({ points, alongM }, index, point) {
   const from = points[index];
   const to = points[index + 1];
-  const squeeze = Math.cos(point.lat * RADIANS_PER_DEGREE);
+  const squeeze = squeezeAt(point.lat);
   const east = (to.lng - from.lng) * squeeze;
   const north = to.lat - from.lat;
   const pointEast = (point.lng - from.lng) * squeeze;

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './geo.js';
+import { METRES_PER_DEGREE, squeezeAt } from './geo.js';
 
 // Douglas-Peucker is quadratic on laps of one circuit. Working in runs bounds that, for one point a run.
 const RUN_POINTS = 1024;
@@ -40,7 +40,7 @@ export function essentialIndices(xs, ys, tolerance) {
 /** The same line with fewer of its points. None that is left out lies over `toleranceM` from the result. */
 export function simplifyLine(points, toleranceM) {
   if (points.length < 3) return points;
-  const eastScale = METRES_PER_DEGREE * Math.cos(points[0].lat * RADIANS_PER_DEGREE);
+  const eastScale = METRES_PER_DEGREE * squeezeAt(points[0].lat);
   const xs = points.map(({ lng }) => lng * eastScale);
   const ys = points.map(({ lat }) => lat * METRES_PER_DEGREE);
   return essentialIndices(xs, ys, toleranceM).map((index) => points[index]);

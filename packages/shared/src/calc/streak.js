@@ -1,8 +1,9 @@
 import { MAX_STREAK_GAP_DAYS } from '../constants/social.js';
 import { DAY_MS } from '../constants/time.js';
+import { toIso } from './units.js';
 
 const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
-const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+const addDays = (date, days) => toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
 
 /** The `latest` and `best` runs in riding dates (`YYYY-MM-DD`), which may repeat and come in any order. */
 export function measureStreak(dates) {

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from './geo.js';
+import { RADIANS_PER_DEGREE, squeezeAt } from './geo.js';
 import { measureRoute, pointAt } from './routeMeasure.js';
 import { simplifyLine } from './simplify.js';
 
@@ -12,8 +12,7 @@ const U_TURN_FROM_DEG = 160;
 
 /** Degrees clockwise from north, between two points near each other. */
 export const headingDeg = (from, to) =>
-  Math.atan2((to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE), to.lat - from.lat) /
-  RADIANS_PER_DEGREE;
+  Math.atan2((to.lng - from.lng) * squeezeAt(from.lat), to.lat - from.lat) / RADIANS_PER_DEGREE;
 
 /** From -180 to 180, positive to the right. */
 export const headingChangeDeg = (before, after) => ((after - before + 540) % 360) - 180;

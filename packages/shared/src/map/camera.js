@@ -1,5 +1,6 @@
 // A camera is `{x, y, scale}`: its centre on a Mercator world of side 1, and that side's length in pixels.
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../calc/geo.js';
+import { clamp } from '../calc/clamp.js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, squeezeAt } from '../calc/geo.js';
 import { boundsOf } from '../calc/geometry.js';
 
 const TILE_PX = 256;
@@ -11,8 +12,6 @@ const FIT_PADDING_PX = 40;
 const TIGHTEST_FIT_M = 300;
 const USUAL_SPAN_M = 1500;
 const INDONESIA = [95, -11, 141, 6];
-
-const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export const worldX = (lng) => lng / 360 + 0.5;
 
@@ -34,7 +33,7 @@ export const cameraAt = ({ lat, lng }, zoom) => ({
   scale: TILE_PX * 2 ** zoom,
 });
 
-const worldWidthM = (position) => EQUATOR_M * Math.cos(centreOf(position).lat * RADIANS_PER_DEGREE);
+const worldWidthM = (position) => EQUATOR_M * squeezeAt(centreOf(position).lat);
 
 export const toScreen = (camera, { width, height }, { lat, lng }) => ({
   x: (worldX(lng) - camera.x) * camera.scale + width / 2,

@@ -1,3 +1,4 @@
+import { clamp } from '../calc/clamp.js';
 import { isInsideRings } from '../calc/rings.js';
 import { fromScreen, toScreen } from './camera.js';
 import { visibleRuns } from './linePaths.js';
@@ -8,7 +9,7 @@ const LINE_REACH_PX = 16;
 function distanceToSegment(spot, from, to) {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   const along = ((spot.x - from.x) * dx + (spot.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
+  const share = clamp(along, 0, 1);
   return Math.hypot(from.x + share * dx - spot.x, from.y + share * dy - spot.y);
 }
 

@@ -1,4 +1,5 @@
 import { splitSegments } from '../calc/segments.js';
+import { toIso } from '../calc/units.js';
 
 const NOT_IN_XML = /[\p{Cc}\ufffe\uffff]/gu;
 
@@ -6,7 +7,7 @@ const escaped = (text) =>
   text.replace(NOT_IN_XML, ' ').replace(/[<>&]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const trackPoint = ({ lat, lng, t }) =>
-  `<trkpt lat="${lat.toFixed(7)}" lon="${lng.toFixed(7)}"><time>${new Date(t).toISOString()}</time></trkpt>`;
+  `<trkpt lat="${lat.toFixed(7)}" lon="${lng.toFixed(7)}"><time>${toIso(t)}</time></trkpt>`;
 
 /** A ride as GPX 1.1, with a track segment between each two pauses. */
 export const toGpx = ({ title, points }) =>

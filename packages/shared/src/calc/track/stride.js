@@ -1,3 +1,4 @@
+import { clamp } from '../clamp.js';
 import { secondsBetween } from '../fix.js';
 import { haversineM, pathLengthM } from '../geo.js';
 import { median, medianPoint } from '../median.js';
@@ -73,7 +74,7 @@ export function stride(next) {
     if (distanceM < STRIDE_SCATTERS * scatterM) return false;
     if (distanceM > reachM() + scatterM) return distanceM >= MAX_REST_RADIUS_M;
     const doubtM = (anchor.accuracyM ?? 0) + (fix.accuracyM ?? 0);
-    if (distanceM >= Math.min(MAX_REST_RADIUS_M, Math.max(MIN_REST_RADIUS_M, doubtM))) return true;
+    if (distanceM >= clamp(doubtM, MIN_REST_RADIUS_M, MAX_REST_RADIUS_M)) return true;
     // Half a step is allowed for, so that strides are as often short as long.
     return distanceM + haversineM(previous, fix) / 2 >= STRIDE_M && isMovingTo(fix);
   }

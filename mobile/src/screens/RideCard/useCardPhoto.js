@@ -4,7 +4,7 @@ import { useRider } from '../../data/hooks/useRider.js';
 import { codedError } from '../../lib/codedError.js';
 
 /** The photo on the card being edited. It is held in memory only, and its file is removed at once. */
-export function usePhoto(kit) {
+export function useCardPhoto(kit) {
   const { uploads } = useRider();
   const [photo, setPhoto] = useState(null);
   const opened = useRef([]);

@@ -1,3 +1,4 @@
-/** Notes give kilometres to one decimal, and times as ISO 8601. */
+/** Kilometres to one decimal, as warnings give them. */
 export const toKm = (metres) => Math.round(metres / 100) / 10;
+
 export const toIso = (time) => new Date(time).toISOString();
