@@ -33,6 +33,11 @@ test.each(['id', 'en'])(
       expect(sources).toMatch(/\]\(https?:/);
       expect(lesson.quiz).toHaveLength(5);
     }
+    const questions = items.flatMap(({ quiz }) => quiz);
+    const givenAwayByLength = questions.filter(({ options, answerIdx }) =>
+      options.every((option) => option.length <= options[answerIdx].length),
+    );
+    expect(givenAwayByLength.length).toBeLessThan(questions.length / 2);
   },
 );
 

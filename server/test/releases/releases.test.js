@@ -9,12 +9,31 @@ import { createSimulatedClock } from '../../../mobile/test/fakes/simulatedClock.
 import { startApp } from '../../../mobile/test/startApp.js';
 import { loadConfig } from '../../config/index.js';
 import { openDatabase } from '../../db/index.js';
+import { readBundledLessons } from '../../lessons/index.js';
 import { createLog } from '../../lib/log.js';
 import { createClient } from '../support/client.js';
 import { createStorage } from '../support/database.js';
 import { startFrozenServer } from './frozenServer.js';
 
 const read = (file) => readFileSync(new URL(file, import.meta.url));
+
+/** An upgrade brings the bundled lessons up to date, and changes no other reply. */
+function upgraded(reply) {
+  if (reply.items) return { ...reply, items: reply.items.map(upgraded) };
+  if (!reply.isBundled) return reply;
+  const { title, audience, body, quiz } = readBundledLessons().find(
+    ({ topic, language }) => topic === reply.topic && language === reply.language,
+  );
+  return {
+    ...reply,
+    title,
+    audience,
+    body,
+    quiz,
+    revision: expect.any(Number),
+    quizVersion: expect.any(String),
+  };
+}
 
 /** Rebuilds the database and files as that release left them, with its own migrations. */
 async function restore({ migrations, tables, sequences, files }, env) {
@@ -68,7 +87,7 @@ describe.each(readdirSync(new URL('.', import.meta.url)).filter((file) => file.e
     test('gives the replies that it gave then, and its roads still make loops', async () => {
       expect(Object.keys(replies).length).toBeGreaterThan(20);
       for (const [route, reply] of Object.entries(replies))
-        expect((await rider.get(route)).body, route).toMatchObject(reply);
+        expect((await rider.get(route)).body, route).toMatchObject(upgraded(reply));
       const [start] = decodePolyline(
         Object.values(replies).find(({ routePolyline }) => routePolyline).routePolyline,
       );
