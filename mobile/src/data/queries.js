@@ -47,9 +47,13 @@ export function createQueries(rider) {
   });
   const store = async (key, value) => rider.isOpen && storage.write({ [key]: value });
 
-  async function fetchAndKeep(queryKey, fetchReply, keep) {
+  let restoring;
+
+  async function fetchAndKeep(queryKey, fetchReply, { keep, persist }) {
     const key = `cache/kept/${hashKey(queryKey)}`;
-    if (client.getQueryData(queryKey) === undefined) {
+    // The expiring cache is stored after a delay, so its copy may be older than the kept one.
+    if (persist) await restoring;
+    if (persist || client.getQueryData(queryKey) === undefined) {
       const kept = await storage.read(key).catch(reportFault);
       if (kept) client.setQueryData(queryKey, kept, { updatedAt: 1 });
     }
@@ -81,7 +85,7 @@ export function createQueries(rider) {
           deserialize: (stored) => stored,
         }),
       });
-      restored.catch(reportFault);
+      restoring = restored.catch(reportFault);
       rider.onReconnect(() =>
         client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
       );
@@ -96,7 +100,7 @@ export function createQueries(rider) {
     /** Takes a write's reply as the answer to a kept read, in case the network fails before it is read again. */
     async keepReply([endpoint, input], reply) {
       const queryKey = queryKeyOf(endpoint, input);
-      client.setQueryData(queryKey, await fetchAndKeep(queryKey, async () => reply, true));
+      client.setQueryData(queryKey, await fetchAndKeep(queryKey, async () => reply, { keep: true }));
     },
     /**
      * TanStack Query's options for one read. With `keep` the reply is stored until sign-out, outside the
@@ -108,7 +112,8 @@ export function createQueries(rider) {
         api(endpoint, cursor ? { ...input, query: { ...input.query, cursor } } : input);
       return {
         queryKey,
-        queryFn: ({ pageParam }) => (keep ? fetchAndKeep(queryKey, fetchPage, keep) : fetchPage(pageParam)),
+        queryFn: ({ pageParam }) =>
+          keep ? fetchAndKeep(queryKey, fetchPage, { keep, persist }) : fetchPage(pageParam),
         meta: { persist },
         ...options,
       };
