@@ -1,7 +1,6 @@
 import { statSync } from 'node:fs';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
+import { collectGarbage } from '../lib/collectGarbage.js';
 import { perServer } from '../lib/context.js';
 import { createThreadPool } from '../lib/threadPool.js';
 import { readRoadFile, roadFileIn } from './roadFile.js';
@@ -20,12 +19,6 @@ function editionOf(file) {
   return stats && `${stats.ino}:${stats.ctimeMs}:${stats.size}`;
 }
 
-// V8 does not count shared memory as a reason to collect, so each import would leave a country's roads behind.
-function collectGarbage() {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc')();
-}
-
 const watchRoadFile = perServer((ctx) => {
   const file = roadFileIn(ctx.config.dataDir);
   let ready = Promise.resolve();
@@ -38,6 +31,7 @@ const watchRoadFile = perServer((ctx) => {
   }
 
   async function reload() {
+    // V8 does not count shared memory as a reason to collect, so each import would leave a country's roads behind.
     if (pool) await release().then(nextTurn).then(collectGarbage);
     try {
       if (edition) pool = await openRoads(file);

@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import { freeSpentArrays } from '../../lib/collectGarbage.js';
 import { ExtractError } from '../pbf/blocks.js';
 import { BACKWARD, FORWARD } from '../profile.js';
 import { findNetworks } from './networks.js';
@@ -51,7 +52,9 @@ function indexEdges({ lat, lng }, { edgeFirst, edgeLast }) {
 
 /** Every array of the road file: the ways, and the bicycle graph over their points. */
 export function buildGraph(ways) {
+  freeSpentArrays();
   const edges = splitEdges(ways);
+  freeSpentArrays();
   if (edges.edgeWay.length === 0) throw new ExtractError('leaves no road that a bicycle may use');
   const graph = { ...ways, ...edges, ...listArcs(ways, edges) };
   return {

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, open } from 'node:fs/promises';
 import path from 'node:path';
 import { lockDirectory } from '../../db/directoryLock.js';
+import { freeSpentArrays } from '../../lib/collectGarbage.js';
 import { OperatorError } from '../../lib/errors.js';
 import { ExtractError } from '../pbf/blocks.js';
 import { readRoadFile, roadFileIn, writeRoadFile } from '../roadFile.js';
@@ -12,6 +13,7 @@ import { WAY_ARRAYS } from './wayTable.js';
 
 async function withStoredWays(target, file, onProgress) {
   const added = await readWays(file, onProgress);
+  freeSpentArrays();
   onProgress('Building the bicycle graph');
   const stored = existsSync(target) ? await readRoadFile(target, (name) => WAY_ARRAYS.includes(name)) : null;
   return mergeWays(stored, added);

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { PbfReader } from 'pbf';
+import { freeSpentArrays } from '../../lib/collectGarbage.js';
 
 const inflate = promisify(zlib.inflate);
 
@@ -96,5 +97,7 @@ export async function visitBlocks(file, blocks, visit) {
       unpacking.push(data);
     }
     await decodeAt(block.offset, async () => visit(await unpacking.shift(), block, index));
+    // Left to V8, spent blocks pile up, and an extract's buildings would cost memory.
+    freeSpentArrays();
   }
 }
