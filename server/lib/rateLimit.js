@@ -1,11 +1,15 @@
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 
-/**
- * Counts one use of the budget named `key`, in the database so that it holds across servers.
- * Resolves to 0 within the budget, and past it to the seconds until it is renewed.
- */
-async function spend(db, key, { count, perSec }) {
+async function spendIn(limiter, key) {
+  const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
+  if (consumedPoints <= limiter.points) return;
+  const retryAfterSec = Math.max(1, Math.ceil(msBeforeNext / 1000));
+  throw new ApiError(429, 'rate_limited', `Too many tries; wait ${retryAfterSec} s`, { retryAfterSec });
+}
+
+/** Counts one use of the budget named `key`, in the database so that it holds across servers. */
+export function spendOrRefuse(db, key, { count, perSec }) {
   const limiter = new RateLimiterPostgres({
     storeClient: { query: async ({ text, values }) => ({ rows: await db.query(text, values) }) },
     storeType: 'client',
@@ -16,15 +20,14 @@ async function spend(db, key, { count, perSec }) {
     points: count,
     duration: perSec,
   });
-  const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
-  return consumedPoints > count ? Math.max(1, Math.ceil(msBeforeNext / 1000)) : 0;
+  return spendIn(limiter, key);
 }
 
-export async function spendOrRefuse(db, key, budget) {
-  const retryAfterSec = await spend(db, key, budget);
-  if (retryAfterSec) {
-    throw new ApiError(429, 'rate_limited', `Too many tries; wait ${retryAfterSec} s`, { retryAfterSec });
-  }
+/** Gives `spend(key)` for an endpoint's `rateLimit`. */
+export function createBudget(db, budget) {
+  if (!budget.isPerServer) return (key) => spendOrRefuse(db, key, budget);
+  const limiter = new RateLimiterMemory({ points: budget.count, duration: budget.perSec });
+  return (key) => spendIn(limiter, key);
 }
 
 // The limiter stamps its rows with the system's time, not the server's clock.

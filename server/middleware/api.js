@@ -3,7 +3,7 @@ import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { listProblems } from '@cyclist-safety/shared/schemas/problems';
 import { urgently } from '../lib/context.js';
 import { invalidInput, unauthorized } from '../lib/errors.js';
-import { spendOrRefuse } from '../lib/rateLimit.js';
+import { createBudget } from '../lib/rateLimit.js';
 import { authenticate, readAccessToken } from '../services/sessions.js';
 import { jsonReader, withLargeBody } from './bodies.js';
 import { createRightOfWay } from './rightOfWay.js';
@@ -45,6 +45,7 @@ export function mountApi(app, root, handlers) {
   for (const { endpoint, run, isUrgent, checksSession, parseBody, writeReply } of handlers) {
     const ctx = isUrgent ? urgently(root) : root;
     const readBody = bodyReader(ctx, endpoint, parseBody);
+    const spend = endpoint.rateLimit && createBudget(ctx.db, endpoint.rateLimit);
 
     app[endpoint.method.toLowerCase()](endpoint.path, async (req, res) => {
       if (!isUrgent) await giveWay();
@@ -52,8 +53,7 @@ export function mountApi(app, root, handlers) {
       res.setHeader('X-Robots-Tag', 'noindex');
       const session = checksSession ? readAccessToken(ctx, bearerToken(req)) : null;
       const user = session ? null : await admit(ctx, endpoint, req);
-      if (endpoint.rateLimit)
-        await spendOrRefuse(ctx.db, `${endpoint.id}:${user?.id ?? req.ip}`, endpoint.rateLimit);
+      await spend?.(`${endpoint.id}:${user?.id ?? req.ip}`);
       const input = {
         user,
         session,

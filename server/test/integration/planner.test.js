@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { haversineM } from '@cyclist-safety/shared/calc/geo';
 import { boundsOf, toPosition } from '@cyclist-safety/shared/calc/geometry';
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { contract } from '@cyclist-safety/shared/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { describeRoute } from '../../services/roads.js';
 import { importBytes, road, sketchExtract, streetGrid, townPoint } from '../support/extracts.js';
@@ -112,6 +113,15 @@ describe('after an import beside the running server', () => {
       ),
     });
     expect((await loop()).status).toBe(200);
+  });
+
+  test('a rider is slowed past the budget of calls, which is counted without a database write', async () => {
+    const eager = await server.signIn();
+    const ask = async (client) => (await client.post('/routes/directions', {})).body.code;
+    for (let call = 0; call < contract.planner.directions.rateLimit.count; call++)
+      expect(await ask(eager)).toBe('invalid_input');
+    expect([await ask(eager), await ask(rider)]).toEqual(['rate_limited', 'invalid_input']);
+    expect(await server.ctx.db.query("SELECT key FROM rate_limits WHERE key LIKE 'planner.%'")).toEqual([]);
   });
 
   test("one rider's flood is refused past its share, while others plan and lines are still described", async () => {

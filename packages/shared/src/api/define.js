@@ -13,7 +13,8 @@ const DEFAULT_WRITE_LIMIT = { count: 120, perSec: 60 };
  * @param [description.response] zod schema of the reply, which drops every field it does not name;
  *   without it and `produces`, the reply is 204
  * @param {string} [description.produces] content type of a reply that is not JSON
- * @param {{count: number, perSec: number}|null} [description.rateLimit] per account, else per address
+ * @param {{count: number, perSec: number, isPerServer?: boolean}|null} [description.rateLimit] per account,
+ *   else per address. One that only guards a server's processor `isPerServer`, and costs no database write
  */
 export function endpoint(route, description) {
   const [method, path] = route.split(' ');
