@@ -7,14 +7,12 @@ import { authorsToPlay, findAgain, startOf, stepStory } from './playlist.js';
 /** Stories in the order posted: `a1` is an unseen one by author `a`, and `A1` a seen one. The rider is `m`. */
 const ringsOf = (names) =>
   toRings(
-    names
-      .split(' ')
-      .map((name, postedAt) => ({
-        id: name.toLowerCase(),
-        userId: name[0].toLowerCase(),
-        isSeen: name < 'a',
-        postedAt,
-      })),
+    names.split(' ').map((name, postedAt) => ({
+      id: name.toLowerCase(),
+      userId: name[0].toLowerCase(),
+      isSeen: name < 'a',
+      postedAt,
+    })),
     'm',
   );
 
