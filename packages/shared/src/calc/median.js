@@ -25,3 +25,25 @@ export const medianPoint = (points) => ({
   lat: median(points.map(({ lat }) => lat)),
   lng: median(points.map(({ lng }) => lng)),
 });
+
+/** The `median` of the last `size` values, which are kept in order as they come. */
+export function createRunningMedian(size) {
+  const arrived = new Float64Array(size);
+  const sorted = new Float64Array(size);
+  let total = 0;
+  const count = () => Math.min(total, size);
+
+  return {
+    count,
+    median: () => sorted[(count() - 1) >> 1],
+    clear: () => void (total = 0),
+    add(value) {
+      let hole = total < size ? total : sorted.indexOf(arrived[total % size]);
+      arrived[total++ % size] = value;
+      const last = count() - 1;
+      for (; hole > 0 && sorted[hole - 1] > value; hole--) sorted[hole] = sorted[hole - 1];
+      for (; hole < last && sorted[hole + 1] < value; hole++) sorted[hole] = sorted[hole + 1];
+      sorted[hole] = value;
+    },
+  };
+}

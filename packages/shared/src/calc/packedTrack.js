@@ -1,4 +1,5 @@
 const POINTS_PER_CHUNK = 10_000;
+const CODES_PER_PIECE = 2000;
 const RADIX = 32;
 // Two runs of 32 characters that JSON need not escape: one continues a number and the other ends it.
 const [LAST_DIGIT, MORE_DIGITS] = [40, 93];
@@ -27,25 +28,29 @@ const fromColumns = (columns) => ({
 });
 
 // Division instead of shifts, because times exceed 32 bits.
-function packNumber(value) {
-  let text = '';
+function packNumber(value, codes) {
   let rest = value < 0 ? -2 * value - 1 : 2 * value;
-  for (; rest >= RADIX; rest = Math.floor(rest / RADIX))
-    text += String.fromCharCode(MORE_DIGITS + (rest % RADIX));
-  return text + String.fromCharCode(LAST_DIGIT + rest);
+  while (rest >= RADIX) {
+    const higher = Math.floor(rest / RADIX);
+    codes.push(MORE_DIGITS + ((rest - higher * RADIX) | 0));
+    rest = higher;
+  }
+  codes.push(LAST_DIGIT + (rest | 0));
 }
 
 function packChunk(points) {
+  const pieces = [];
+  let codes = [];
   let previous = Array(COLUMN_COUNT).fill(0);
-  return points
-    .map((point) => {
-      const columns = toColumns(point);
-      let text = '';
-      for (let i = 0; i < COLUMN_COUNT; i++) text += packNumber(columns[i] - previous[i]);
-      previous = columns;
-      return text;
-    })
-    .join('');
+  points.forEach((point, index) => {
+    const columns = toColumns(point);
+    for (let i = 0; i < COLUMN_COUNT; i++) packNumber(columns[i] - previous[i], codes);
+    previous = columns;
+    if (codes.length < CODES_PER_PIECE && index < points.length - 1) return;
+    pieces.push(String.fromCharCode(...codes));
+    codes = [];
+  });
+  return pieces.join('');
 }
 
 /** Track points as a list of texts of about 12 characters a point, exact to a centimetre and a millisecond. */
@@ -69,7 +74,7 @@ export function countPackedPoints(chunk) {
 export function unpackTrack(chunks) {
   const points = [];
   for (const chunk of chunks) {
-    const columns = Array(COLUMN_COUNT).fill(0);
+    const columns = new Float64Array(COLUMN_COUNT);
     let [column, value, weight] = [0, 0, 1];
     for (let i = 0; i < chunk.length; i++) {
       const code = chunk.charCodeAt(i);
@@ -79,7 +84,8 @@ export function unpackTrack(chunks) {
         continue;
       }
       value += (code - LAST_DIGIT) * weight;
-      columns[column] += value % 2 ? -(value + 1) / 2 : value / 2;
+      const size = Math.ceil(value / 2);
+      columns[column] += 2 * size === value ? size : -size;
       column = (column + 1) % COLUMN_COUNT;
       value = 0;
       weight = 1;

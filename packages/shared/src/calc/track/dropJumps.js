@@ -15,8 +15,9 @@ export function dropJumps(next) {
   const isSudden = (speed, usualSpeed) => speed > SUDDEN_FACTOR * Math.max(usualSpeed, CRUISING_SPEED_MS);
 
   function isJump(after) {
-    const directM = haversineM(before, after);
     const viaM = haversineM(before, held) + haversineM(held, after);
+    if (viaM < MIN_DETOUR_M) return false;
+    const directM = haversineM(before, after);
     if (viaM - directM < MIN_DETOUR_M || viaM < SUDDEN_FACTOR * directM) return false;
     const speed = viaM / secondsBetween(before, after);
     const usualSpeed = earlier
