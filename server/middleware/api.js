@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { listProblems } from '@cyclist-safety/shared/schemas/problems';
+import { z } from 'zod';
 import { urgently } from '../lib/context.js';
 import { invalidInput, unauthorized } from '../lib/errors.js';
 import { createBudget } from '../lib/rateLimit.js';
@@ -21,9 +22,17 @@ async function admit(ctx, { access }, req) {
   return user;
 }
 
+const compiledSchemas = new Map();
+
+// At first use, because compiling them all would slow every start.
+function compiled(schema) {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema);
+}
+
 function parse(schema, input) {
   if (!schema) return undefined;
-  const { data, error } = schema.safeParse(input ?? {});
+  const { data, error } = compiled(schema).safeParse(input ?? {});
   if (error) throw invalidInput(listProblems(error));
   return data;
 }
@@ -66,7 +75,7 @@ export function mountApi(app, root, handlers) {
       };
       const result = await run(ctx, input);
       // Parsed in production too, because this is what keeps a row's private columns out of the reply.
-      const reply = endpoint.response?.parse(result);
+      const reply = endpoint.response && compiled(endpoint.response).parse(result);
       const pieces = writeReply?.(reply, input);
       if (pieces) await pipeline(pieces, res.type('json'));
       else if (endpoint.response) res.json(reply);
