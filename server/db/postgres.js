@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { OperatorError } from '../lib/errors.js';
+import { preparedName } from '../lib/preparedSql.js';
 import { keepListening } from './listener.js';
 import { watchForOutage } from './outage.js';
 import { PARSERS, createHandle } from './rows.js';
@@ -29,7 +30,7 @@ function openPool(settings, { size, patienceMs }, outage) {
   pool.on('connect', (client) => client.on('error', outage.note));
 
   const runOn = (target) => (text, values) =>
-    target.query({ text, values, rowMode: 'array' }).catch(outage.rethrow);
+    target.query({ name: preparedName(text), text, values, rowMode: 'array' }).catch(outage.rethrow);
 
   async function tx(work) {
     const client = await pool.connect().catch(outage.rethrow);

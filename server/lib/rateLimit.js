@@ -1,5 +1,6 @@
 import { ApiError } from '@cyclist-safety/shared/api/ApiError';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
+import { prepared } from './preparedSql.js';
 
 async function spendIn(limiter, key) {
   const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
@@ -11,7 +12,7 @@ async function spendIn(limiter, key) {
 /** Counts one use of the budget named `key`, in the database so that it holds across servers. */
 export function spendOrRefuse(db, key, { count, perSec }) {
   const limiter = new RateLimiterPostgres({
-    storeClient: { query: async ({ text, values }) => ({ rows: await db.query(text, values) }) },
+    storeClient: { query: async ({ text, values }) => ({ rows: await db.query(prepared(text), values) }) },
     storeType: 'client',
     tableName: 'rate_limits',
     tableCreated: true,

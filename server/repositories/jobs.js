@@ -1,3 +1,5 @@
+import { prepared } from '../lib/preparedSql.js';
+
 export const insertJob = (db, { kind, payload, runAt }) =>
   db.query('INSERT INTO jobs (kind, payload, run_at) VALUES ($1, $2::text::jsonb, $3)', [
     kind,
@@ -8,11 +10,11 @@ export const insertJob = (db, { kind, payload, runAt }) =>
 /** Takes the next due job by moving it to `leaseEnd`, when it comes due again if this server has died. */
 export const leaseDueJob = (db, { kind, now, leaseEnd }) =>
   db.one(
-    `WITH due AS (
+    prepared(`WITH due AS (
        SELECT id FROM jobs WHERE kind = $1 AND run_at <= $2 ORDER BY run_at, id LIMIT 1 FOR UPDATE SKIP LOCKED
      )
      UPDATE jobs SET run_at = $3, attempt = attempt + 1 FROM due WHERE jobs.id = due.id
-     RETURNING jobs.id, payload, attempt`,
+     RETURNING jobs.id, payload, attempt`),
     [kind, now, leaseEnd],
   );
 

@@ -1,4 +1,5 @@
 import { CHANNEL } from '../db/bus.js';
+import { prepared } from '../lib/preparedSql.js';
 
 /** Carries a share's new position, or null when it has ended. */
 export const shareTopic = (id) => `live:${id}`;
@@ -46,7 +47,7 @@ export const endExpiredShares = endWhere('expires_at <= $1');
  */
 export async function storePositions(db, positions, now) {
   const allowed = await db.query(
-    `WITH allowed AS (
+    prepared(`WITH allowed AS (
        SELECT p.*, l.id
        FROM jsonb_to_recordset($1::text::jsonb) AS p(index integer, slug text, "sessionId" uuid,
          generation integer, lat float8, lng float8, "accuracyM" float8, at timestamptz, "phoneAt" timestamptz,
@@ -70,7 +71,7 @@ export async function storePositions(db, positions, now) {
        RETURNING pg_notify($3, json_build_array($4::text || l.id, json_build_object('lastLat', l.last_lat,
          'lastLng', l.last_lng, 'accuracyM', l.accuracy_m, 'lastAt', l.last_at, 'heardAt', l.heard_at))::text)
      )
-     SELECT index FROM allowed`,
+     SELECT index FROM allowed`),
     [
       // Sorted, so that servers lock rows in the same order.
       JSON.stringify(

@@ -1,3 +1,5 @@
+import { prepared } from '../lib/preparedSql.js';
+
 export const insertSession = (db, { userId, now, expiresAt }) =>
   db.one('INSERT INTO sessions (user_id, rotated_at, expires_at) VALUES ($1, $2, $3) RETURNING *', [
     userId,
@@ -23,9 +25,9 @@ export const markGenerationSeen = (db, id, generation) =>
 
 export const findSessionUser = (db, id) =>
   db.one(
-    `SELECT u.id, u.phone, u.email, u.display_name, u.region_code, u.language, u.created_at, u.privacy_key,
+    prepared(`SELECT u.id, u.phone, u.email, u.display_name, u.region_code, u.language, u.created_at, u.privacy_key,
        s.seen_generation
-     FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1 AND u.deleted_at IS NULL`,
+     FROM sessions s JOIN users u ON u.id = s.user_id WHERE s.id = $1 AND u.deleted_at IS NULL`),
     [id],
   );
 
