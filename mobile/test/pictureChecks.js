@@ -66,7 +66,6 @@ export function textFaults(picture, smallestSize = 18) {
 export function pixelsOf(kit, picture, width = picture.width) {
   const scale = width / picture.width;
   const surface = kit.Skia.Surface.Make(width, Math.ceil(picture.height * scale));
-  surface.getCanvas().clear(kit.Skia.Color('transparent'));
   kit.draw(surface.getCanvas(), picture, width);
   const image = surface.makeImageSnapshot();
   const bytes = image.readPixels();

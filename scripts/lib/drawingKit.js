@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createKit } from '../../mobile/src/components/drawing/createKit.js';
-import { withOpaqueSurfaces } from '../../mobile/src/device/opaqueSurfaces.js';
+import { drawPhoto } from '../../mobile/src/device/skiaPhoto.web.js';
+import { withFastSurfaces } from '../../mobile/src/device/skiaSurfaces.js';
 
 const fromApp = createRequire(new URL('../../mobile/', import.meta.url));
 const WEIGHTS = {
@@ -16,11 +17,11 @@ const WEIGHTS = {
 export async function openKit() {
   globalThis.CanvasKit = await fromApp('canvaskit-wasm/bin/full/canvaskit')();
   const { JsiSkApi } = fromApp('@shopify/react-native-skia/lib/commonjs/skia/web');
-  const Skia = withOpaqueSurfaces(JsiSkApi(globalThis.CanvasKit));
+  const Skia = JsiSkApi(withFastSurfaces(globalThis.CanvasKit));
   const read = (weight) =>
     readFileSync(fromApp.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
   const fontFiles = Object.fromEntries(
     Object.entries(WEIGHTS).map(([face, weight]) => [face, Skia.Data.fromBytes(read(weight))]),
   );
-  return { Skia, fontFiles, ...createKit(Skia, fontFiles) };
+  return { Skia, fontFiles, ...createKit({ Skia, fontFiles, drawPhoto }) };
 }

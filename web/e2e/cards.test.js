@@ -77,6 +77,26 @@ test('acceptance check 10: a ride that ends offline exports a different PNG from
   expect(downloads, 'a double tap saves one copy').toBe(1 + 9);
 });
 
+test('every layout is drawn before it is chosen, and again only when the card changes', async () => {
+  const rider = await server.signIn();
+  const { body: ride } = await rider.post('/rides', townRide());
+  const phone = await openPhone({ rider, path: `rides/${ride.id}/card` });
+  const canvases = phone.page.locator('canvas');
+  const drawings = () => canvases.evaluateAll((all) => all.map((canvas) => canvas.toDataURL()));
+  await isChosen(phone, 'layout.giant');
+  await phone.page.waitForLoadState('networkidle');
+  await expect.poll(async () => new Set(await drawings()).size).toBe(9 + 9);
+
+  const drawnAhead = await phone.page.evaluateHandle(() => [...document.querySelectorAll('canvas')]);
+  for (const layout of ['crew', 'streets', 'giant']) await choose(phone, `layout.${layout}`);
+  expect(await drawnAhead.evaluate((all) => all.every((canvas) => canvas.isConnected))).toBe(true);
+
+  const inCobalt = await drawings();
+  await choose(phone, 'palette.sunset');
+  const redrawn = async () => new Set((await drawings()).filter((drawing) => !inCobalt.includes(drawing)));
+  await expect.poll(async () => (await redrawn()).size).toBe(9 + 9);
+});
+
 test('a rider swipes, adds a photo and posts a Story, and the next card keeps all but the route’s ends', async () => {
   const rider = await server.signIn();
   const { body: ride } = await rider.post('/rides', townRide());

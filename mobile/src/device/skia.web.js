@@ -4,9 +4,13 @@ import engineUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { useEffect, useRef } from 'react';
 import { codedError } from '../lib/codedError.js';
 import { readFontFiles } from './fontFiles.js';
-import { withOpaqueSurfaces } from './opaqueSurfaces.js';
+import { drawPhoto } from './skiaPhoto.web.js';
+import { withFastSurfaces } from './skiaSurfaces.js';
 
 const SHARPEST_PIXEL_RATIO = 2;
+
+/** A browser paints on the thread that handles taps, and a painted canvas is cheap to keep. */
+export const PAGES_DRAWN_AHEAD = Infinity;
 
 let files;
 let Skia;
@@ -30,13 +34,13 @@ export async function loadSkia() {
   const localUrl = URL.createObjectURL(new Blob([engine], { type: 'application/wasm' }));
   await LoadSkiaWeb({ locateFile: () => localUrl });
   URL.revokeObjectURL(localUrl);
-  Skia = withOpaqueSurfaces(JsiSkApi(globalThis.CanvasKit));
+  Skia = JsiSkApi(withFastSurfaces(globalThis.CanvasKit));
   const fontFiles = Object.entries(fonts).map(([face, bytes]) => [face, Skia.Data.fromBytes(bytes)]);
-  return { Skia, fontFiles: Object.fromEntries(fontFiles) };
+  return { Skia, drawPhoto, fontFiles: Object.fromEntries(fontFiles) };
 }
 
 function paint(element, draw, width, height) {
-  const surface = Skia.Surface.Make(width, height, true);
+  const surface = Skia.Surface.Make(width, height);
   draw(surface.getCanvas(), width);
   const image = surface.makeImageSnapshot();
   const pixels = new ImageData(new Uint8ClampedArray(image.readPixels().buffer), width);

@@ -11,12 +11,12 @@ export const SIZES = {
 };
 
 /** Makes, draws and exports pictures. It is the same on a phone, in a browser and in Node. */
-export function createKit(Skia, fontFiles) {
+export function createKit({ Skia, fontFiles, drawPhoto }) {
   const fonts = createFonts(Skia, fontFiles);
 
   /** Draws a picture `width` wide. */
   const draw = (canvas, picture, width = picture.width) =>
-    paintMarks({ Skia, fonts }, canvas, { ...picture, scale: width / picture.width });
+    paintMarks({ Skia, fonts, drawPhoto }, canvas, { ...picture, scale: width / picture.width });
 
   return {
     draw,
@@ -42,10 +42,9 @@ export function createKit(Skia, fontFiles) {
 
     /** A picture's PNG in base64. It is drawn afresh in memory, so it never depends on what a view shows yet. */
     encode(picture) {
-      const surface = Skia.Surface.Make(picture.width, picture.height, picture.isOpaque);
+      const surface = Skia.Surface.Make(picture.width, picture.height);
       let image;
       try {
-        surface.getCanvas().clear(Skia.Color('transparent'));
         draw(surface.getCanvas(), picture);
         image = surface.makeImageSnapshot();
         return image.encodeToBase64();

@@ -5,16 +5,19 @@ import { expect, test } from 'vitest';
 import { openKit } from '../../../../scripts/lib/drawingKit.js';
 import { loopFixes, townStreets } from '../../../test/cardRides.js';
 import { pixelsOf, textFaults, textsOf, wordsOf } from '../../../test/pictureChecks.js';
+import { drawPhoto } from '../../device/skiaPhoto.js';
 import { CARD_PALETTES } from '../../theme/cardPalettes.js';
 import { describeEvent } from '../poster/describeEvent.js';
 import { poster } from '../poster/poster.js';
 import { box } from './boxes.js';
+import { createKit } from './createKit.js';
 import { CENTRED, cropOf, dragged, zoomed } from './photoCrop.js';
 import { prepareRoute, viewOf } from './route.js';
-import { repeat } from './shapes.js';
+import { fill, rectangle, repeat } from './shapes.js';
 import { prepareStreets } from './streetMap.js';
 
 const kit = await openKit();
+const phoneKit = { ...kit, ...createKit({ ...kit, drawPhoto }) };
 const LOOK = { size: 'story', palette: CARD_PALETTES.cobalt };
 const FACES = ['light', 'medium', 'bold', 'black', 'italic'];
 const pictureOf = (write) => kit.compose((_, page) => [write(page)], null, LOOK);
@@ -128,18 +131,50 @@ test('a photo follows the finger, and covers its frame however it is dragged and
   );
 });
 
-test('fine stripes in a photo blend to an even grey in a small preview', async () => {
-  const raw = { width: 1080, height: 1920, channels: 1 };
-  const stripes = await sharp(Buffer.alloc(1080 * 1920, Buffer.from([0, 255])), { raw })
-    .png()
-    .toBuffer();
-  const opened = await kit.openPhoto(`data:image/png;base64,${stripes.toString('base64')}`);
-  const picture = kit.compose((_, page) => [page.photo], null, {
-    ...LOOK,
-    photo: { ...opened, placing: CENTRED },
-  });
-  const pixelAt = pixelsOf(kit, picture, 83);
+async function pictureOfPhoto(bytes, raw, choices) {
+  const png = await sharp(bytes, { raw }).png().toBuffer();
+  const opened = await kit.openPhoto(`data:image/png;base64,${png.toString('base64')}`);
+  const photo = { ...opened, placing: CENTRED, ...choices };
+  return kit.compose((_, page) => [page.photo], null, { ...LOOK, photo });
+}
+
+test.each([
+  ['a browser', kit],
+  ['a phone', phoneKit],
+])('fine stripes in a photo blend to an even grey in a small preview, scaled as on %s', async (_, scaler) => {
+  const stripes = Buffer.alloc(1080 * 1920, Buffer.from([0, 255]));
+  const picture = await pictureOfPhoto(stripes, { width: 1080, height: 1920, channels: 1 });
+  const pixelAt = pixelsOf(scaler, picture, 83);
   expect(Math.max(...repeat(80, (index) => Math.abs(pixelAt([index * 13, 900])[0] - 128)))).toBeLessThan(4);
+});
+
+test.each([
+  ['shrunk', 108, {}],
+  ['moved and enlarged', 216, { placing: { x: 0.9, y: 0.2, zoom: 3 } }],
+  ['in black and white', 216, { isMonochrome: true }],
+])('a photo %s by the browser’s code looks as it does by Skia’s own', async (_, width, choices) => {
+  const raw = { width: 600, height: 480, channels: 3 };
+  const waves = repeat(raw.width * raw.height, (index) => {
+    const [x, y] = [index % raw.width, Math.floor(index / raw.width)];
+    return [x / 5, y / 7, (x + y) / 11].map((angle) => 128 + 120 * Math.sin(angle));
+  });
+  const picture = await pictureOfPhoto(Buffer.from(waves.flat()), raw, choices);
+  const [ownAt, skiasAt] = [kit, phoneKit].map((scaler) => pixelsOf(scaler, picture, width));
+  const points = repeat(84 * 102, (index) => [13 * (index % 84), 19 * Math.floor(index / 84)]);
+  const differs = (point) =>
+    ownAt(point).some((byte, channel) => Math.abs(byte - skiasAt(point)[channel]) > 3);
+  expect(points.filter(differs)).toEqual([]);
+});
+
+test('an export keeps the colour of translucent pixels, and nothing of the picture before it', async () => {
+  const exportOf = (color, width) => {
+    const picture = pictureOf(() => fill(rectangle(box(0, 0, width, 1)), color));
+    return Buffer.from(kit.encode({ ...picture, width: 2, height: 1 }), 'base64');
+  };
+  exportOf('#FFFFFF', 2);
+  expect([...(await sharp(exportOf('#FF990055', 1)).raw().toBuffer())]).toEqual([
+    255, 153, 0, 85, 0, 0, 0, 0,
+  ]);
 });
 
 test.each([

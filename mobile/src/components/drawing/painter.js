@@ -5,15 +5,11 @@ const STROKE_STYLE = 1;
 const ROUND = 1;
 const CLIP_INTERSECT = 1;
 const TILE_CLAMP = 0;
-const FILTER_LINEAR = 1;
-const MIPMAP_NEAREST = 1;
-const LUMA = [0.2126, 0.7152, 0.0722, 0, 0];
-const MONOCHROME = [...LUMA, ...LUMA, ...LUMA, 0, 0, 0, 1, 0];
 
 const skiaRect = ({ x, y, w, h }) => ({ x, y, width: w, height: h });
 
 /** Draws marks on a Skia canvas, and frees all that it made: CanvasKit collects no garbage. */
-export function paintMarks({ Skia, fonts }, canvas, marks) {
+export function paintMarks({ Skia, fonts, drawPhoto }, canvas, marks) {
   const made = [];
   const paths = new Map();
   const own = (object) => made[made.push(object) - 1];
@@ -34,6 +30,14 @@ export function paintMarks({ Skia, fonts }, canvas, marks) {
     return paint;
   }
 
+  function gradientOf(area, from, to) {
+    const paint = paintOf();
+    const ends = [area.y, area.bottom].map((y) => Skia.Point(0, y));
+    const colors = [from, to].map((color) => Skia.Color(color));
+    paint.setShader(own(Skia.Shader.MakeLinearGradient(...ends, colors, [0, 1], TILE_CLAMP)));
+    return paint;
+  }
+
   const painters = {
     shape({ outline, color, width, dash, isBlunt }) {
       const paint = paintOf(color, width);
@@ -41,25 +45,20 @@ export function paintMarks({ Skia, fonts }, canvas, marks) {
       if (dash) paint.setPathEffect(own(Skia.PathEffect.MakeDash(dash, 0)));
       if (outline) canvas.drawPath(pathOf(outline), paint);
     },
-    fade({ area, stops }) {
-      const paint = paintOf();
-      const ends = [area.y, area.bottom].map((y) => Skia.Point(0, y));
-      const colors = stops.map(([, color]) => Skia.Color(color));
-      const shares = stops.map(([share]) => share);
-      paint.setShader(own(Skia.Shader.MakeLinearGradient(...ends, colors, shares, TILE_CLAMP)));
+    fade({ area, from, to }) {
+      // A flat colour is blended many times as fast as a gradient.
+      const paint = from === to ? paintOf(from) : gradientOf(area, from, to);
+      // Hard edges let fades meet without a seam.
+      paint.setAntiAlias(false);
       canvas.drawRect(skiaRect(area), paint);
     },
     photo({ photo, area }) {
-      const paint = paintOf();
-      if (photo.isMonochrome) paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(MONOCHROME)));
+      const { scale } = marks;
       const crop = cropOf(photo, photo.placing, area);
-      paint.setAntiAlias(false);
-      // Skia uses no mipmaps when given a part of an image to draw, and previews would show moiré.
       canvas.save();
-      canvas.clipRect(skiaRect(area), CLIP_INTERSECT, false);
       canvas.translate(area.x, area.y);
-      canvas.scale(area.w / crop.width, area.h / crop.height);
-      canvas.drawImageOptions(photo.image, -crop.x, -crop.y, FILTER_LINEAR, MIPMAP_NEAREST, paint);
+      canvas.scale(1 / scale, 1 / scale);
+      drawPhoto(Skia, canvas, { ...photo, crop }, { width: area.w * scale, height: area.h * scale });
       canvas.restore();
     },
     text({ runs, edges = [] }) {

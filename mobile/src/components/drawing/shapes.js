@@ -7,8 +7,8 @@ export const fill = (outline, color) => ({ kind: 'shape', outline, color });
 /** `style` may hold a `dash` pattern, and `isBlunt` for square ends. */
 export const stroke = (outline, color, width, style) => ({ kind: 'shape', outline, color, width, ...style });
 
-/** A box whose colour runs from top to bottom through `stops`, each `[share, color]`. */
-export const fade = (area, stops) => ({ kind: 'fade', area, stops });
+/** A box whose colour runs `from` one at its top `to` another at its bottom. */
+export const fade = (area, from, to) => ({ kind: 'fade', area, from, to });
 
 /** Marks that share any of: a `clip` outline, a `turn` of `[degrees, x, y]`, a `move` of `[x, y]`, a `scale`. */
 export const group = (changes, marks) => ({

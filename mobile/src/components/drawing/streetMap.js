@@ -4,6 +4,7 @@ import { fill, group, mix, rectangle, repeat, segment, stroke } from './shapes.j
 
 const DETAIL_SHARE = 1 / 700;
 const GRID_STEP = 60;
+const SUBPIXELS = 8;
 
 /** The server's `{major, minor}` polylines in a route's own metres. Null when there are none. */
 export function prepareStreets(route, streets) {
@@ -31,7 +32,22 @@ function surveyGrid(area, faint, clear) {
   ];
 }
 
-const hairlines = (outline, color) => stroke(outline, color, 1, { isBlunt: true });
+const passesThrough = (area) => (line) =>
+  line.some(({ x }) => x > area.x) &&
+  line.some(({ x }) => x < area.right) &&
+  line.some(({ y }) => y > area.y) &&
+  line.some(({ y }) => y < area.bottom);
+
+// In whole fractions of a pixel, which Skia parses several times as fast as decimals.
+function hairlines(lines, view, area, color) {
+  const whole = ({ x, y }) => `${Math.round(x * SUBPIXELS)} ${Math.round(y * SUBPIXELS)}`;
+  const outline = lines
+    .map((line) => line.map(view.place))
+    .filter(passesThrough(area))
+    .map((line) => `M${line.map(whole).join('L')}`)
+    .join('');
+  return group({ scale: 1 / SUBPIXELS }, [stroke(outline, color, SUBPIXELS, { isBlunt: true })]);
+}
 
 // Skia draws thousands of hairlines three times over faster than it outlines them once as wide strokes.
 const doubled = (mark) =>
@@ -46,8 +62,8 @@ export const streetMap = (streets, view, area, { ground, ink }) => [
   fill(rectangle(area), ground),
   streets
     ? [
-        hairlines(view.outlineOf(streets.minor), mix(ground, ink, 0.65)),
-        doubled(hairlines(view.outlineOf(streets.major), mix(ground, ink, 0.8))),
+        hairlines(streets.minor, view, area, mix(ground, ink, 0.65)),
+        doubled(hairlines(streets.major, view, area, mix(ground, ink, 0.8))),
       ]
     : surveyGrid(area, mix(ground, ink, 0.16), mix(ground, ink, 0.8)),
 ];

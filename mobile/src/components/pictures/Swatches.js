@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARD_PALETTES } from '../../theme/cardPalettes.js';
@@ -6,7 +7,7 @@ import { colors, radii } from '../../theme/index.js';
 import { Row } from '../Stack.js';
 import { Touchable } from '../Touchable.js';
 
-export function Swatches({ value, onChange }) {
+export const Swatches = memo(function Swatches({ value, onChange }) {
   const { t } = useTranslation();
   return (
     <Row gap={0} role="radiogroup" aria-label={t('cards.palettes')}>
@@ -26,7 +27,7 @@ export function Swatches({ value, onChange }) {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

@@ -6,7 +6,7 @@ import { createKit } from '../drawing/createKit.js';
 let kit;
 
 async function openKit() {
-  kit ??= await loadSkia().then(({ Skia, fontFiles }) => createKit(Skia, fontFiles));
+  kit ??= createKit(await loadSkia());
   return kit;
 }
 

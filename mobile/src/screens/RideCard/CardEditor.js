@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Screen } from '../../components/index.js';
@@ -31,16 +31,18 @@ export function CardEditor({ kit, ride, choices, choose }) {
   const { layout } = choices;
   const picture = pictureOf(layout);
   const closeTool = () => setTool(null);
+  const chooseLayout = useCallback((name) => choose({ layout: name }), [choose]);
+  const choosePalette = useCallback((palette) => choose({ palette }), [choose]);
 
   function positionPhoto() {
-    if (!PHOTO_LAYOUTS.includes(layout)) choose({ layout: PHOTO_LAYOUTS[0] });
+    if (!PHOTO_LAYOUTS.includes(layout)) chooseLayout(PHOTO_LAYOUTS[0]);
     setTool('position');
   }
 
   if (tool === 'position')
     return <PhotoPlacer {...{ kit, picture, photo }} onPlace={place} onDone={closeTool} />;
 
-  const picker = { kit, pictureOf, layout, onChange: (name) => choose({ layout: name }) };
+  const picker = { kit, pictureOf, layout, onChange: chooseLayout };
   const sheet = { choices, choose, onClose: closeTool };
   const hiddenPart = card.route ? t('cards.endsHidden') : t('cards.allHidden');
   const previewLabel = t('cards.preview', {
@@ -79,7 +81,7 @@ export function CardEditor({ kit, ride, choices, choose }) {
           label={t('cards.addPhoto')}
           onPress={() => setTool('photo')}
         />
-        <Swatches value={choices.palette} onChange={(palette) => choose({ palette })} />
+        <Swatches value={choices.palette} onChange={choosePalette} />
       </Row>
       {tool === 'options' && <OptionsSheet {...sheet} hidesEnds={hidesEnds} onHideEnds={setHidesEnds} />}
       {tool === 'photo' && (

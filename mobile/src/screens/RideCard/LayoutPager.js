@@ -2,15 +2,14 @@ import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PictureView } from '../../components/pictures/PictureView.js';
 import { LAYOUTS } from '../../components/rideCard/layouts/index.js';
-import { useSettled } from '../../hooks/useSettled.js';
+import { useDrawnPages } from './useDrawnPages.js';
 
 const NAMES = Object.keys(LAYOUTS);
-const NEIGHBOUR_DELAY_MS = 120;
 
 /** The preview, which swipes from layout to layout. */
 export function LayoutPager({ kit, pictureOf, layout, onChange, label, pictureWidth, pageWidth }) {
   const index = NAMES.indexOf(layout);
-  const settledIndex = useSettled(index, NEIGHBOUR_DELAY_MS);
+  const drawn = useDrawnPages(index, NAMES.length, { pictureOf, width: pictureWidth });
   const scroller = useRef(null);
   const scrolledIndex = useRef(index);
   const showChosen = useCallback(
@@ -44,7 +43,7 @@ export function LayoutPager({ kit, pictureOf, layout, onChange, label, pictureWi
     >
       {NAMES.map((name, own) => (
         <View key={name} style={[styles.page, { width: pageWidth }]}>
-          {(own === index || Math.abs(own - settledIndex) <= 1) && (
+          {drawn.includes(own) && (
             <PictureView
               kit={kit}
               picture={pictureOf(name)}

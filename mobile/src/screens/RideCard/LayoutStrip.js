@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components/index.js';
@@ -9,6 +9,38 @@ import { colors, layout as sizes, radii, tones } from '../../theme/index.js';
 
 const TILE_WIDTH = 74;
 const THUMBNAIL_HEIGHT = 72;
+
+const Tile = memo(function Tile({ kit, name, picture, isChosen, onChange }) {
+  const { t } = useTranslation();
+  const label = t(`cards.layout.${name}`);
+  const width = Math.min(TILE_WIDTH - 12, (THUMBNAIL_HEIGHT * picture.width) / picture.height);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      label={label}
+      onPress={() => onChange(name)}
+      style={styles.tile}
+    >
+      <View style={[styles.ring, isChosen && styles.chosen]}>
+        <PictureView kit={kit} picture={picture} width={Math.floor(width)} />
+        {isChosen && (
+          <View style={styles.tick}>
+            <Check color={colors.white} size={12} strokeWidth={4} />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color={isChosen ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 /** A thumbnail of each layout, with the chosen one kept in view. */
 export function LayoutStrip({ kit, pictureOf, layout, onChange }) {
@@ -33,44 +65,14 @@ export function LayoutStrip({ kit, pictureOf, layout, onChange }) {
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {names.map((name) => {
-        const picture = thumbnailOf(name);
-        const isChosen = name === layout;
-        const label = t(`cards.layout.${name}`);
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={isChosen}
-            label={label}
-            onPress={() => onChange(name)}
-            style={styles.tile}
-          >
-            <View style={[styles.ring, isChosen && styles.chosen]}>
-              <PictureView
-                kit={kit}
-                picture={picture}
-                width={Math.floor(
-                  Math.min(TILE_WIDTH - 12, (THUMBNAIL_HEIGHT * picture.width) / picture.height),
-                )}
-              />
-              {isChosen && (
-                <View style={styles.tick}>
-                  <Check color={colors.white} size={12} strokeWidth={4} />
-                </View>
-              )}
-            </View>
-            <Text
-              variant="caption"
-              color={isChosen ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.2}
-              numberOfLines={1}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {names.map((name) => (
+        <Tile
+          key={name}
+          {...{ kit, name, onChange }}
+          picture={thumbnailOf(name)}
+          isChosen={name === layout}
+        />
+      ))}
     </ScrollView>
   );
 }

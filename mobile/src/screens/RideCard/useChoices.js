@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { SIZES } from '../../components/drawing/createKit.js';
 import { LAYOUTS } from '../../components/rideCard/layouts/index.js';
@@ -32,5 +32,6 @@ export function useChoices() {
   useEffect(() => {
     if (choices) storage.write({ [KEY]: choices }).catch(reportFault);
   }, [storage, choices]);
-  return [choices, (changes) => setChoices((current) => ({ ...current, ...changes }))];
+  const choose = useCallback((changes) => setChoices((current) => ({ ...current, ...changes })), []);
+  return [choices, choose];
 }

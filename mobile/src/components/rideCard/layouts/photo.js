@@ -6,18 +6,15 @@ import { landscape } from '../landscape.js';
 import { figureRow, masthead, VEIL } from '../parts.js';
 
 const FADE_HEIGHT = 220;
+const EASING = [0, 0.15, 0.5, 0.85, 1];
 
-/** A veil that is whole from `edgeY` to `fullY`, and then thins out smoothly. */
-function veil({ area, palette }, edgeY, fullY) {
-  const clearY = fullY + Math.sign(fullY - edgeY) * FADE_HEIGHT;
-  const band = box(0, Math.min(edgeY, clearY), area.w, Math.abs(clearY - edgeY));
-  const stop = (y, strength) => [(y - band.y) / band.h, translucent(palette.night, VEIL * strength)];
-  const easing = [1, 0.85, 0.5, 0.15, 0].map((strength, index) =>
-    stop(fullY + ((clearY - fullY) * index) / 4, strength),
-  );
-  return fade(
-    band,
-    [stop(edgeY, 1.2), ...easing].sort(([a], [b]) => a - b),
+/** A veil that is whole from `fullY` down, and thins out smoothly above it. */
+function veil({ area, palette }, fullY) {
+  const clearY = fullY - FADE_HEIGHT;
+  const shade = (strength) => translucent(palette.night, VEIL * strength);
+  const heights = [...EASING.slice(1).map(() => FADE_HEIGHT / (EASING.length - 1)), REST];
+  return rows(box(0, clearY, area.w, area.h - clearY), heights).map((band, index) =>
+    fade(band, shade(EASING[index]), shade(EASING[index + 1] ?? 1)),
   );
 }
 
@@ -33,7 +30,7 @@ export function photo(card, page) {
   const ruleY = (heading.bottom + figures.y) / 2;
   return [
     page.photo
-      ? [fill(rectangle(page.area), night), page.photo, veil(page, page.area.h, heading.y)]
+      ? [fill(rectangle(page.area), night), page.photo, veil(page, heading.y)]
       : landscape(page, heading.y - page.pick(50, 24)),
     page.words(card.title, title, {
       ...HEADLINE,

@@ -6,7 +6,6 @@ import { routeOrWheel } from '../parts.js';
 const TEETH = 24;
 const CHECK = 135;
 const SHADOW = [16, 18];
-const PHOTO_UNDERLAP = 3;
 
 function tornSlip({ x, y, w, h }) {
   const half = w / TEETH / 2;
@@ -24,15 +23,6 @@ function tablecloth({ area, palette: { main, white } }) {
       mix(main, white, 0.17 * ((column % 2) + (row % 2))),
     );
   });
-}
-
-// Scaling a photo is the slowest part of an export, so what the slip and its shadow hide is left undrawn.
-function photoAround({ area, photo }, slip, degrees) {
-  const { x, y, w, h } = inset(slip, PHOTO_UNDERLAP);
-  const [right, down] = SHADOW;
-  const hidden = `M${x} ${y}v${h}h${right}v${down}h${w}v${-h}h${-right}v${-down}Z`;
-  const clip = rectangle(inset(area, -area.w)) + hidden;
-  return group({ clip, turn: [-degrees, slip.cx, slip.cy] }, [photo]);
 }
 
 // Decoration: its bars come from the ride's figures, so no two receipts look alike.
@@ -96,11 +86,9 @@ export function receipt(card, page) {
   const [bars, thanks] = rows(footLeft, [REST, 28], 12);
   const centred = { color: night, align: 'centre' };
   const rule = (y) => stroke(segment(body.x, y, body.right, y), night, 3, { dash: [14, 10], isBlunt: true });
-  const degrees = page.pick(2.5, 2);
   return [
-    page.photo ? fill(rectangle(page.area), night) : tablecloth(page),
-    group({ turn: [degrees, slip.cx, slip.cy] }, [
-      page.photo && photoAround(page, slip, degrees),
+    page.photo ? [fill(rectangle(page.area), night), page.photo] : tablecloth(page),
+    group({ turn: [page.pick(2.5, 2), slip.cx, slip.cy] }, [
       group({ move: SHADOW }, [fill(tornSlip(slip), night)]),
       fill(tornSlip(slip), paper),
       brand(page, card.brand, top, centred),
