@@ -99,9 +99,10 @@ export const findDangersIn = (db, boxes) =>
     [`{${boxes.map(toBox).join(';')}}`],
   );
 
-/** The approved safe paths, as `{id, geometry}`, that touch `[west, south, east, north]`. */
-export const findSafePaths = (db, bbox) =>
+/** Every approved safe path with its box. `geoJson` stays text, which crosses to a thread far quicker. */
+export const listSafePaths = (db) =>
   db.query(
-    "SELECT id, geometry FROM hazards WHERE status = 'approved' AND type = 'safe_path' AND bounds && $1::text::box",
-    [toBox(bbox)],
+    `SELECT id, geometry::text AS geo_json, (bounds[1])[0] AS west, (bounds[1])[1] AS south,
+       (bounds[0])[0] AS east, (bounds[0])[1] AS north
+     FROM hazards WHERE status = 'approved' AND type = 'safe_path'`,
   );

@@ -19,6 +19,7 @@ import {
 } from '../repositories/hazards.js';
 import { awardAchievements } from './achievements.js';
 import { attachMedia } from './media.js';
+import { withSafePathsRenewed } from './safePaths.js';
 
 const isInsider = (user, hazard) => user.role === 'admin' || user.id === hazard.reporterId;
 
@@ -84,7 +85,7 @@ export async function countHazards(ctx, regionCode) {
 }
 
 export const reviewHazard = (ctx, admin, id, { status, reason, geometry }) =>
-  inTransaction(ctx, async (ctx) => {
+  withSafePathsRenewed(ctx, async (ctx) => {
     const report = await readHazard(ctx, admin, id);
     const outcome = status === 'rejected' ? { rejectReason: reason } : geometry && locate(geometry);
     const hazard = { ...report, ...outcome, status, reviewedAt: ctx.clock.iso() };
@@ -93,11 +94,12 @@ export const reviewHazard = (ctx, admin, id, { status, reason, geometry }) =>
     return hazard;
   });
 
-export async function retireHazard(ctx, id) {
-  await markRetired(ctx.db, id, ctx.clock.iso());
-  const hazard = await findHazard(ctx.db, id);
-  if (!hazard) throw notFound('hazard');
-  if (hazard.status !== 'retired')
-    throw new ApiError(409, 'not_on_map', 'Only an approved hazard can be retired');
-  return hazard;
-}
+export const retireHazard = (ctx, id) =>
+  withSafePathsRenewed(ctx, async (ctx) => {
+    await markRetired(ctx.db, id, ctx.clock.iso());
+    const hazard = await findHazard(ctx.db, id);
+    if (!hazard) throw notFound('hazard');
+    if (hazard.status !== 'retired')
+      throw new ApiError(409, 'not_on_map', 'Only an approved hazard can be retired');
+    return hazard;
+  });

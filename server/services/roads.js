@@ -5,10 +5,10 @@ import { decodePolyline, encodePolyline } from '@cyclist-safety/shared/calc/poly
 import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
 import { findTurns } from '@cyclist-safety/shared/calc/turns';
 import { perServer } from '../lib/context.js';
-import { findSafePaths } from '../repositories/hazards.js';
 import { askRoads } from '../roads/currentRoads.js';
 import { noRoads } from '../roads/planning/refusals.js';
 import { hazardsAlong } from './routeHazards.js';
+import { safePathsIn } from './safePaths.js';
 
 const MAX_QUEUED = 64;
 const MAX_QUEUED_PER_RIDER = 24;
@@ -35,7 +35,7 @@ async function planAround(ctx, points, marginM, task, input) {
   const corners = points.flatMap((point) => [-marginM, marginM].map((by) => offsetPoint(point, by, by)));
   const route = await askRoads(ctx, task, {
     ...input,
-    safePaths: await findSafePaths(ctx.db, boundsOf(corners)),
+    safePaths: await safePathsIn(ctx, boundsOf(corners)),
   });
   if (!route) throw noRoads();
   return route;

@@ -3,7 +3,7 @@ import { pointAt } from '@cyclist-safety/shared/calc/routeMeasure';
 import { findTurns, headingDeg } from '@cyclist-safety/shared/calc/turns';
 import { nameOfWay } from '../import/wayTable.js';
 import { KINDS } from '../profile.js';
-import { edgeAlong, positionsNear, storedPoint } from './graph.js';
+import { edgeAlong, edgesAround, storedPoint } from './graph.js';
 
 const JUNCTION_TURN_DEG = 30;
 const JUNCTION_WITHIN_M = 25;
@@ -24,8 +24,8 @@ const nameOfEdge = (graph, edge) => nameOfWay(graph, graph.edgeWay[edge]) || nul
 function isAtJunction(graph, point) {
   const isJunction = (vertex, stored) =>
     graph.vertexDegree[vertex] > 2 && haversineM(point, storedPoint(graph, stored)) <= JUNCTION_WITHIN_M;
-  return positionsNear(graph, point, JUNCTION_WITHIN_M).some(
-    ({ edge }) =>
+  return edgesAround(graph, point, JUNCTION_WITHIN_M).some(
+    (edge) =>
       isJunction(graph.edgeFrom[edge], graph.edgeFirst[edge]) ||
       isJunction(graph.edgeTo[edge], graph.edgeLast[edge]),
   );

@@ -46,17 +46,20 @@ export function nearestOnEdge(graph, edge, point) {
   return nearest;
 }
 
-/** The nearest position of each edge within `radiusM`, nearest first. */
-export function positionsNear(graph, point, radiusM) {
+/** The edges that may come within `radiusM` of a point. */
+export function edgesAround(graph, point, radiusM) {
   const [x, y] = [point.lng * UNITS_PER_DEGREE, point.lat * UNITS_PER_DEGREE];
   const high = radiusM / METRES_PER_UNIT;
   const wide = high / squeezeAt(y);
-  return graph.index
-    .search(x - wide, y - high, x + wide, y + high)
+  return graph.index.search(x - wide, y - high, x + wide, y + high);
+}
+
+/** The nearest position of each edge within `radiusM`, nearest first. */
+export const positionsNear = (graph, point, radiusM) =>
+  edgesAround(graph, point, radiusM)
     .map((edge) => nearestOnEdge(graph, edge, point))
     .filter(({ offM }) => offM <= radiusM)
     .sort((a, b) => a.offM - b.offM);
-}
 
 /** The edge that a line follows where it passes `point` on `headingDeg`, if any. One that it crosses is none. */
 export function edgeAlong(graph, point, headingDeg) {

@@ -2,7 +2,7 @@ import { measureRoute } from '@cyclist-safety/shared/calc/routeMeasure';
 import { findTurns } from '@cyclist-safety/shared/calc/turns';
 import { LOOP_TOLERANCE } from '@cyclist-safety/shared/constants/planner';
 import { lengthOfPathM, pointsOfPath, positionsNear } from './graph.js';
-import { loopsAlongRing, loopsThroughStops, stopsWithinReach } from './loopCandidates.js';
+import { createRings, loopsThroughStops, stopsWithinReach, windingLoops } from './loopCandidates.js';
 import { noLoop, noRoads } from './refusals.js';
 
 const START_RADII_M = [100, 1000];
@@ -10,6 +10,7 @@ const MAX_STARTS = 4;
 const NEXT_START_FARTHER_M = 50;
 const MAX_RINGS = 14;
 const MAX_STOP_PAIRS = 60;
+const MAX_WINDINGS = 4;
 // Rounding to a polyline changes a length a little.
 const MAX_ERROR = LOOP_TOLERANCE - 0.005;
 // Riding out and back the same way repeats a half.
@@ -51,38 +52,51 @@ function* startsNear(graph, { origin, targetM }) {
   if (nearby.length === 0) throw noRoads();
 }
 
-/** 0 for a perfect loop, and infinite for one that cannot be offered. */
-function flawOf({ graph, kinds, targetM }, path) {
+function measureLoop({ graph, kinds, targetM }, path) {
   const lengthM = lengthOfPathM(path);
-  const error = Math.abs(lengthM / targetM - 1);
-  if (error > MAX_ERROR) return Infinity;
   const repeated = repeatedM(path) / lengthM;
-  if (repeated > MAX_REPEATED_SHARE) return Infinity;
   const onMainRoads = lengthOfPathM(path.filter(({ edge }) => kinds[graph.edgeKind[edge]].isMain)) / lengthM;
-  const uTurns = findTurns(measureRoute(pointsOfPath(graph, path))).filter(
-    (turn) => turn.direction === 'u_turn',
-  );
-  return error + repeated * REPEAT_WEIGHT + onMainRoads * MAIN_ROAD_WEIGHT + uTurns.length * U_TURN_FLAW;
+  return {
+    error: Math.abs(lengthM / targetM - 1),
+    repeated,
+    roadFlaw: repeated * REPEAT_WEIGHT + onMainRoads * MAIN_ROAD_WEIGHT,
+  };
 }
 
+const countUTurns = (graph, path) =>
+  findTurns(measureRoute(pointsOfPath(graph, path))).filter(({ direction }) => direction === 'u_turn').length;
+
 function bestLoop(plan) {
+  // A perfect loop has a flaw of 0.
   let best = { flaw: Infinity };
-  function consider(paths) {
-    for (const path of paths) {
-      const flaw = flawOf(plan, path);
+
+  /** Keeps `path` if it is the best so far. Tells whether its roads could win at the right length. */
+  function consider(path) {
+    const { error, repeated, roadFlaw } = measureLoop(plan, path);
+    if (roadFlaw >= best.flaw) return false;
+    if (error <= MAX_ERROR && repeated <= MAX_REPEATED_SHARE) {
+      const flaw = error + roadFlaw + countUTurns(plan.graph, path) * U_TURN_FLAW;
       if (flaw < best.flaw) best = { path, flaw };
     }
+    return true;
   }
+
   // The longer the search has gone on, the more flawed a loop it settles for.
+  const loopsAlongRing = createRings(plan);
   for (let ring = 0; ring < MAX_RINGS && best.flaw > ring * FLAW_ACCEPTED_PER_RING; ring++) {
-    consider(loopsAlongRing(plan, ring));
+    for (const path of loopsAlongRing(ring)) if (!consider(path)) break;
   }
   if (best.flaw <= FLAW_ACCEPTED_AFTER_RINGS) return best.path;
 
   // Rivers, railways and dead ends make places that are near on the map far by road, which defeats a ring.
   const stops = stopsWithinReach(plan);
   for (let pair = 0; pair < MAX_STOP_PAIRS && best.flaw > FLAW_ACCEPTED_AFTER_RINGS / 2; pair++) {
-    consider(loopsThroughStops(plan, stops, pair));
+    for (const path of loopsThroughStops(plan, stops, pair)) consider(path);
+  }
+
+  // A small island or a town with no roads beyond it has no room for a ring of this length.
+  for (let winding = 0; winding < MAX_WINDINGS && best.flaw > FLAW_ACCEPTED_AFTER_RINGS; winding++) {
+    for (const path of windingLoops(plan, stops, winding)) consider(path);
   }
   return best.path;
 }

@@ -37,8 +37,10 @@ export function createSafePathMatcher(graph) {
   const cache = new LRUCache({
     maxSize: MAX_CACHED_EDGES,
     sizeCalculation: (edges) => edges.length + 1,
-    memoMethod: (_id, _stale, { context: geometry }) =>
-      EDGES_OF[geometry.type](graph, outlineOf(geometry), geometry.coordinates),
+    memoMethod: (_id, _stale, { context: geoJson }) => {
+      const geometry = JSON.parse(geoJson);
+      return EDGES_OF[geometry.type](graph, outlineOf(geometry), geometry.coordinates);
+    },
   });
-  return (safePaths) => safePaths.flatMap(({ id, geometry }) => cache.memo(id, { context: geometry }));
+  return (safePaths) => safePaths.flatMap(({ id, geoJson }) => cache.memo(id, { context: geoJson }));
 }

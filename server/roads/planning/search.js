@@ -14,7 +14,8 @@ const SEED = -1;
  */
 export function createSearch(graph, kinds) {
   const rates = Float64Array.from(kinds, ({ rate }) => rate);
-  const { arcStart, arcTo, arcEdge, vertexLat, vertexLng, edgeFrom, edgeTo, edgeLengthM, edgeKind } = graph;
+  const { arcStart, arcTo, arcEdge, vertexLat, vertexLng, vertexDegree } = graph;
+  const { edgeFrom, edgeTo, edgeLengthM, edgeKind } = graph;
   const costs = new Float32Array(vertexLat.length);
   const cameBy = new Int32Array(vertexLat.length);
   const states = new Uint32Array(vertexLat.length);
@@ -92,6 +93,8 @@ export function createSearch(graph, kinds) {
       for (let arc = arcStart[vertex]; arc < arcStart[vertex + 1]; arc++) {
         const next = arcTo[arc];
         if (states[next] === settled) continue;
+        const isDeadEnd = vertexDegree[next] === 1 && next !== nearEnd.vertex && next !== farEnd.vertex;
+        if (isDeadEnd) continue;
         const edge = arcEdge[arc] >> 1;
         const cost = costs[vertex] + edgeLengthM[edge] * rateOf(edge);
         if (states[next] === reached && cost >= costs[next]) continue;

@@ -73,7 +73,7 @@ describe('the bicycle profile', () => {
   test('favours the streets of a safe area for that request only', async () => {
     const { directions } = await useRoads(streetGrid(15));
     const ring = pointsOf('-50,150 3050,150 3050,250 -50,250 -50,150').map(toPosition);
-    const safePaths = [{ id: 'park', geometry: { type: 'Polygon', coordinates: [ring] } }];
+    const safePaths = [{ id: 'park', geoJson: JSON.stringify({ type: 'Polygon', coordinates: [ring] }) }];
     const waypoints = pointsOf('0,0 3000,0');
     expect(directions({ waypoints, safePaths }).turns[0].street).toBe('Jalan Mawar 1');
     expect(directions({ waypoints }).turns).toEqual([]);
@@ -160,6 +160,13 @@ describe('loops', () => {
     expect(haversineM(start, townPoint(0, 900))).toBeLessThan(2);
   });
 
+  test('wind through a town that is too small for a ring of that length', async () => {
+    const { loop } = await useRoads(streetGrid(15));
+    const { lengthM, repeatedM } = loop({ origin: townPoint(1400, 1500), targetM: 20_000 });
+    expect(Math.abs(lengthM - 20_000)).toBeLessThanOrEqual(2000);
+    expect(repeatedM).toBeLessThan(2000);
+  });
+
   test('are refused where one road only leads out and back', async () => {
     const { loop } = await useRoads([street('0,0 2500,0'), street('2500,0 9000,0')]);
     expect(() => loop({ origin: townPoint(0, 0), targetM: 5000 })).toThrow(/no loop/);
@@ -177,7 +184,9 @@ describe.skipIf(lacksRealData)('on real roads', () => {
     ['jakarta-2012', [5, 10, 20, 30, 50, 100]],
     ['kendari', [5, 10, 20, 30, 50]],
     ['luwu', [5, 10, 20, 30, 50, 100]],
-    ['denpasar-centre', [5, 8, 10]],
+    ['denpasar-centre', [5, 8, 10, 20]],
+    ['bandung-centre', [5, 10, 20, 30]],
+    ['north-bayreuth', [5, 20, 50]],
   ])('loops in %s fit, close, repeat little and break no rule of the extract', async (name, distancesKm) => {
     const { planner, audit } = await useTown(name);
     const repeated = audit.starts(TOWNS[name], 12, 1).map((origin, index) => {

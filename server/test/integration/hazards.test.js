@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
 import { toPosition } from '@cyclist-safety/shared/calc/geometry';
 import { describe, expect, test } from 'vitest';
-import { findSafePaths } from '../../repositories/hazards.js';
 import { hazardsAlong } from '../../services/routeHazards.js';
+import { safePathsIn } from '../../services/safePaths.js';
 import { approvedHazard, pointGeometry } from '../support/hazards.js';
 import { uploadPhoto } from '../support/photos.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -201,8 +201,8 @@ describe('lists', () => {
     expect(await typesAt('/hazards')).toEqual(['accident_prone', 'safe_path']);
     expect(await typesAt(`/hazards?bbox=${bbox}`)).toHaveLength(3);
     expect(await typesAt(`/hazards?bbox=${bbox}&type=pothole`)).toEqual(['pothole']);
-    expect(await findSafePaths(server.ctx.db, bbox)).toEqual([
-      { id: hazards[2].id, geometry: hazards[2].geometry },
+    expect(await safePathsIn(server.ctx, bbox)).toEqual([
+      { id: hazards[2].id, geoJson: JSON.stringify(hazards[2].geometry) },
     ]);
     expect(await hazardsAlong(server.ctx, [gilimanuk, ketapang])).toMatchObject([
       { code: 'hazard', hazardId: hazards[1].id, place: 'Gilimanuk, Melaya', atKm: 0 },

@@ -9,6 +9,7 @@ import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { contract } from '@cyclist-safety/shared/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { describeRoute } from '../../services/roads.js';
+import { safePathsIn } from '../../services/safePaths.js';
 import { importBytes, road, sketchExtract, streetGrid, townPoint } from '../support/extracts.js';
 import { approvedHazard } from '../support/hazards.js';
 import { useTestServer } from '../support/useTestServer.js';
@@ -68,14 +69,26 @@ describe('after an import beside the running server', () => {
     expect((await loop({ distanceKm: 12.5, variant: 1 })).body.polyline).not.toBe(body.polyline);
   });
 
-  test('directions take a small detour for a safe path once it is approved', async () => {
+  test('directions take a small detour for a safe path from its approval until it is retired', async () => {
     expect((await directions([0, 400], [3000, 400])).body.turns).toEqual([]);
     const geometry = { type: 'LineString', coordinates: line([0, 605], [3000, 605]).map(toPosition) };
-    await approvedHazard(admin, townPoint(0, 605), { type: 'safe_path', geometry });
+    const { id } = await approvedHazard(admin, townPoint(0, 605), { type: 'safe_path', geometry });
     expect((await directions([0, 400], [3000, 400])).body.turns).toMatchObject([
       { direction: 'right', street: 'Jalan Mawar 3' },
       { direction: 'right', street: 'Jalan Melati 15' },
     ]);
+    await admin.post(`/admin/hazards/${id}/retire`);
+    expect((await directions([0, 400], [3000, 400])).body.turns).toEqual([]);
+  });
+
+  test("another server's copy of the safe paths follows a decision made here", async () => {
+    const other = { ...server.ctx };
+    other.root = other;
+    const bbox = boundsOf(line([-50, 50_000], [50, 50_100]));
+    expect(await safePathsIn(other, bbox)).toEqual([]);
+    const { id } = await approvedHazard(admin, townPoint(0, 50_050), { type: 'safe_path' });
+    await expect.poll(() => safePathsIn(other, bbox)).toMatchObject([{ id }]);
+    expect(await safePathsIn(other, boundsOf(line([10, 50_000], [50, 50_100])))).toEqual([]);
   });
 
   test('the streets of an area come as major and minor lines', async () => {

@@ -19,6 +19,7 @@ export const TOWNS = {
   luwu: { lat: -2.55308, lng: 120.32802, radiusM: 2000 },
   'denpasar-centre': { lat: -8.65602, lng: 115.21706, radiusM: 1200 },
   'bandung-centre': { lat: -6.92187, lng: 107.60762, radiusM: 1000 },
+  'north-bayreuth': { lat: 50.01051, lng: 11.55011, radiusM: 3000 },
 };
 
 export async function readWithPeer(file) {
