@@ -1,4 +1,6 @@
 import './src/device/polyfills.js';
+// Other modules load when first used, but a press that starts the app is dropped unless its handler is there.
+import './src/device/notifications.js';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App.js';
 import { core } from './src/core.js';
