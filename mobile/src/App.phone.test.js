@@ -8,7 +8,11 @@ import { App } from './App.js';
 import { i18n } from './i18n/index.js';
 
 let core;
-beforeAll(async () => (core = await startSignedIn()));
+beforeAll(async () => {
+  // Real timers would update the screens between the steps of a test, where React does not expect it.
+  jest.useFakeTimers();
+  core = await startSignedIn();
+});
 afterAll(() => core.stop());
 
 test('with no network the app opens signed in, with SOS on every tab', async () => {
