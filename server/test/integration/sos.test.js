@@ -114,6 +114,13 @@ describe('an SOS', () => {
     expect((await rider.get('/sos?cursor=x')).status).toBe(400);
   });
 
+  test.each(['+07:00', ':00+0700'])('takes a time that ends in minutes and %s', async (ending) => {
+    const rider = await riderWithContact();
+    const time = Math.floor(server.clock.now() / MINUTE_MS - 5) * MINUTE_MS;
+    const inJakarta = new Date(time + 7 * 60 * MINUTE_MS).toISOString().slice(0, 16);
+    expect(Date.parse((await rider.raise({ createdAt: inJakarta + ending })).createdAt)).toBe(time);
+  });
+
   test('from a phone with a wrong clock gets the right time', async () => {
     const rider = await riderWithContact();
     const minutesAgo = (time) => Math.round((server.clock.now() - Date.parse(time)) / MINUTE_MS);

@@ -11,12 +11,16 @@ export const language = z.enum(['id', 'en']);
 const PLAIN_UTC = /\.\d{3}Z$/;
 const NOT_A_TIME = 'Must be an ISO 8601 time with its zone, such as 2027-01-31T06:00:00+07:00';
 
-/** Gives UTC to the millisecond, because PostgreSQL refuses some offsets and long fractions. */
-export const timestamp = z
+export const timeOfAnyYear = z
   .string(NOT_A_TIME)
   // ISO 8601 may leave out the seconds, and Java does whenever they are zero.
   .overwrite((value) => value.replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2'))
-  .check(z.iso.datetime({ offset: true, abort: true, error: NOT_A_TIME }))
+  // `strftime` writes an offset with no colon.
+  .overwrite((value) => value.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, abort: true, error: NOT_A_TIME }));
+
+/** Gives UTC to the millisecond, because PostgreSQL refuses some offsets and long fractions. */
+export const timestamp = timeOfAnyYear
   .overwrite((value) => (PLAIN_UTC.test(value) ? value : new Date(value).toISOString()))
   .refine((value) => value >= '1970' && value < '2200', problem('invalid', 'Must lie between 1970 and 2200'));
 

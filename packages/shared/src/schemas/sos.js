@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { id, latitude, longitude, timestamp } from './common.js';
+import { id, latitude, longitude, timeOfAnyYear, timestamp } from './common.js';
 import { problem } from './problems.js';
 
 const trigger = z.enum(['button', 'inactivity']);
 
 // Any year is taken, because a phone whose battery ran flat can believe anything.
-const phoneTime = z.iso.datetime({ offset: true, error: 'Must be an ISO 8601 time with its zone' }).nullish();
+const phoneTime = timeOfAnyYear.nullish();
 
 /** `sentAt` is the phone's time at sending, by which the server corrects its other times. */
 const reported = {
