@@ -1,4 +1,5 @@
 import { isOnEarth } from '@cyclist-safety/shared/calc/fix';
+import { DAY_MS } from '@cyclist-safety/shared/constants/time';
 import { createTurns } from '../lib/inTurn.js';
 import { reportFault } from '../lib/reportFault.js';
 import { createFixTimes } from './locator/fixTimes.js';
@@ -83,6 +84,12 @@ export function createLocator(rider) {
     return remember(await source.once({ timeoutMs, maxAgeMs: FRESH_MS, ask }));
   }
 
+  async function readPhoneCache() {
+    if (!allowsLocation(await source.permission())) return null;
+    const fix = await source.once({ timeoutMs: 1, maxAgeMs: DAY_MS, ask: false });
+    return fix && isOnEarth(fix) ? fix : null;
+  }
+
   return {
     async start() {
       rider.onClose(device.appState.watch((isInFront) => isInFront && refresh()));
@@ -121,6 +128,8 @@ export function createLocator(rider) {
     retry: () => void refresh(),
     /** The newest fix of any age and accuracy, also from before a restart, or null. */
     lastFix: () => lastFix,
+    /** The last fix that the phone took for any app, or null. It is not kept, and never throws or asks. */
+    lastFixOfPhone: () => readPhoneCache().catch(reportFault),
     permission: () => source.permission(),
     requestPermission: () => source.requestPermission(),
     /** One fresh fix, or null. It never throws, and shows a permission dialog only with `ask`. */

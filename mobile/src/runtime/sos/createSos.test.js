@@ -168,6 +168,19 @@ describe('the position', () => {
     expect(app.location.watchers.size).toBe(0);
   });
 
+  test.each([
+    [25_000, 0, 'SOS -6.90000, 107.60000\n'],
+    [3 * MINUTE_MS, 2000, 'SOS -6.90000, 107.60000 (last known, 3 min before the SOS)\n'],
+  ])("the phone's own fix of %i ms ago beats the end of the last ride", async (ageMs, waitMs, start) => {
+    const app = await openApp();
+    app.clock.freeze(3 * DAY_MS);
+    app.location.emit({ lat: -6.9, lng: 107.6 });
+    app.clock.freeze(ageMs);
+    await app.raise('button', waitMs);
+    expect(app.composedTexts[0].text).toContain(start);
+    expect(await app.serverTexts()).toEqual([expect.stringContaining(start)]);
+  });
+
   test('with location denied nothing waits, and a rough fix is sent on once it is allowed', async () => {
     const app = await openApp({ fix: null });
     app.location.allow('blocked');

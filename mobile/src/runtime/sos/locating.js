@@ -27,6 +27,7 @@ export function startLocating({ device, locator }, openEvent) {
   const cleanUps = [];
   const stop = () => cleanUps.splice(0).forEach((cleanUp) => cleanUp());
   let isUnsent = false;
+  let hasWaited = false;
 
   function send() {
     isUnsent = false;
@@ -39,9 +40,14 @@ export function startLocating({ device, locator }, openEvent) {
     const known = openEvent.get();
     const position = positionFrom(fix, clock.now());
     const grade = gradePosition({ ...position, createdAt: toIso(clock.now()) });
-    const isNews =
-      grade === 'good' || !isUsable(gradePosition(known)) || position.accuracyM < known.accuracyM / 2;
-    if (!isUsable(grade) || !isNews) return;
+    const lacksFreshFix = !isUsable(gradePosition(known));
+    if (!isUsable(grade)) {
+      const isLater = known.fixAt === null || position.fixAt > known.fixAt;
+      if (lacksFreshFix && isLater && !hasWaited) openEvent.change(id, position);
+      return;
+    }
+    const isNews = grade === 'good' || lacksFreshFix || position.accuracyM < known.accuracyM / 2;
+    if (!isNews) return;
     openEvent.change(id, { ...position, fixAt: position.fixAt > createdAt ? position.fixAt : createdAt });
     isUnsent = true;
     if (grade !== 'good') return;
@@ -58,18 +64,24 @@ export function startLocating({ device, locator }, openEvent) {
   const firstFix = new Promise((resolve) => {
     if (isUsable(gradeAtFirst)) resolve();
     if (gradeAtFirst === 'good') return;
+
+    function take(fix) {
+      consider(fix);
+      if (isUnsent) resolve();
+    }
+
     cleanUps.push(
       resolve,
-      locator.hold('sos', (fix) => {
-        consider(fix);
-        if (isUnsent) resolve();
-      }),
+      locator.hold('sos', take),
       clock.every(ROUGH_FIX_DELAY_MS, sendRoughFix),
       // Behind the dialer Android may stop the app's timers, and with them the end of this wait.
       appState.watch(resolve),
     );
+    // Outside a ride our own last fix can be days old, and a cold receiver needs longer than this wait.
+    locator.lastFixOfPhone().then(take);
     locator.once({ timeoutMs: FIRST_FIX_WAIT_MS }).then(consider).finally(resolve);
   });
+  firstFix.then(() => (hasWaited = true));
 
   return { firstFix, stop };
 }
