@@ -63,18 +63,25 @@ export function createLocator(rider) {
   }
 
   async function matchHolds({ ask }) {
-    if (holds.size === 0 || !allowsLocation(await source.permission())) {
+    const isHeld = holds.size > 0 && allowsLocation(await source.permission());
+    if (isHeld && [...holds].some((hold) => hold.needsFixes)) {
+      // A watcher that began with location switched off never starts by itself.
+      if (hasFailed) unwatch();
+      stopWatching ??= source.watch(deliver, () => (hasFailed = true), { ask });
+    } else {
       if (stopWatching) storeLastFix();
       unwatch();
-      return notice.end();
     }
-    // A watcher that began with location switched off never starts by itself.
-    if (hasFailed) unwatch();
-    stopWatching ??= source.watch(deliver, () => (hasFailed = true), { ask });
-    await notice.show([...holds]);
+    await (isHeld ? notice.show([...holds]) : notice.end());
   }
 
   const refresh = (ask = false) => inTurn(() => matchHolds({ ask })).catch(reportFault);
+
+  function addHold(hold, { ask }) {
+    holds.add(hold);
+    refresh(ask);
+    return () => void (holds.delete(hold) && refresh());
+  }
 
   async function locate({ timeoutMs, ask }) {
     const permission = await (ask ? source.requestPermission() : source.permission());
@@ -111,12 +118,11 @@ export function createLocator(rider) {
      * permission, and begins once there is one. `reason` is `recording`, `live` or `sos`.
      */
     hold(reason, onFix) {
-      const hold = { reason, onFix };
-      holds.add(hold);
       // No dialog may come between an SOS and the dialer.
-      refresh(reason !== 'sos');
-      return () => void (holds.delete(hold) && refresh());
+      return addHold({ reason, onFix, needsFixes: true }, { ask: reason !== 'sos' });
     },
+    /** Like `hold`, but for the notification and its Android service alone: it takes no fixes. */
+    holdService: (reason) => addHold({ reason, needsFixes: false }, { ask: false }),
     /** Puts `detail` in the notification for as long as `reason` holds location. */
     describe(reason, detail) {
       const hold = [...holds].find((each) => each.reason === reason);

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/index.js';
 
 const ID = 'ongoing';
-const REASONS = ['recording', 'sos', 'live'];
+const REASONS = ['recording', 'sos', 'sosUnsent', 'live'];
 
 /** It does not open the app, because a locked phone would hold the press back until it is unlocked. */
 export const sosAction = () => ({ id: 'raiseSos', title: i18n.t('locator.sosAction') });

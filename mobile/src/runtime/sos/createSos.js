@@ -10,6 +10,7 @@ import { createHandOff } from './handOff.js';
 import { positionFrom, positionIn, startLocating } from './locating.js';
 import { createOpenEvent } from './openEvent.js';
 import { ownMessage } from './ownMessage.js';
+import { createSendingHold } from './sendingHold.js';
 
 const REUSE_MS = 60_000;
 const DOUBLE_TAP_MS = 3000;
@@ -18,7 +19,8 @@ const DOUBLE_TAP_MS = 3000;
 export function createSos(rider) {
   const { device, store } = rider;
   const { clock } = device;
-  const openEvent = createOpenEvent(rider);
+  const sendingHold = createSendingHold(rider);
+  const openEvent = createOpenEvent(rider, sendingHold);
   const handOff = createHandOff(rider, openEvent);
   const alarm = createAlarm(rider);
   const contact = () => store.getState().session.user.contact;
@@ -130,6 +132,7 @@ export function createSos(rider) {
     start() {
       handOff.start();
       alarm.start();
+      sendingHold.start();
       rider.onReconnect(refresh);
       rider.onClose(rider.push.onMessage(({ type, event }) => type === 'sos' && takeStatus(event)));
       rider.onClose(() => locating?.stop());

@@ -76,7 +76,7 @@ describe('a press', () => {
     app.appState.set(true);
     await app.clock.advance(0);
     expect(app.openedUrls).toEqual(['tel:110']);
-    expect(app.notifications.shown.size).toBe(0);
+    expect([...app.notifications.shown.keys()]).toEqual(['ongoing']);
   });
 
   test.each([
@@ -217,6 +217,22 @@ describe('delivery', () => {
     app.wire.send = app.wire.direct;
     await app.clock.advance(30_000);
     await expect.poll(app.open).toMatchObject({ delivered: 'sent' });
+  });
+
+  test('keeps the service, but not the receiver, running behind the dialer until all is sent', async () => {
+    const app = await openApp({ fix: null });
+    await app.raise('button', 2000);
+    expect(await app.serverTexts()).toHaveLength(1);
+    app.appState.set(false);
+    app.network.set(false);
+    app.location.emit(JAKARTA);
+    await app.clock.advance(MINUTE_MS);
+    expect(app.notifications.shown.get('ongoing').title).toBe('An SOS message is not sent yet');
+    expect(app.location.watchers.size).toBe(0);
+
+    app.network.set(true);
+    expect(await app.serverTexts()).toHaveLength(2);
+    expect(app.notifications.shown.has('ongoing')).toBe(false);
   });
 
   test('fails only on a refusal, after which a press makes a new event', async () => {

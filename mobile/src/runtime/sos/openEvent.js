@@ -7,7 +7,7 @@ const KEY = 'sos/open';
 const FORGOTTEN_AFTER_MS = 24 * HOUR_MS;
 
 /** The SOS that has not been ended, kept in the store and on the phone. Storage can fail it but never hold it up. */
-export function createOpenEvent(rider) {
+export function createOpenEvent(rider, sendingHold) {
   const { store, storage, device } = rider;
   const inTurn = createTurns();
   const get = () => (rider.isOpen ? store.getState().sos.open : null);
@@ -27,7 +27,8 @@ export function createOpenEvent(rider) {
       storage.write({ [KEY]: get() }).catch(reportFault);
     },
     /** Stores a write together with the event as it now is, and starts sending it. */
-    queue: (write, payload) => inTurn(() => rider.outbox.add(write, payload, { [KEY]: get() })),
+    queue: (write, payload) =>
+      sendingHold.during(inTurn(() => rider.outbox.add(write, payload, { [KEY]: get() }))),
     /** Resolves to the stored event, unless there is none or a press has come first. */
     async restore() {
       const stored = await storage.read(KEY);
