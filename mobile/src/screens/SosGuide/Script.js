@@ -1,22 +1,11 @@
-import { formatPosition } from '@cyclist-safety/shared/text/sosMessage';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Text } from '../../components/index.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { colors } from '../../theme/index.js';
+import { wordScript } from './wordScript.js';
 
-function useScript(event, place, language) {
-  const t = useTranslation().i18n.getFixedT(language);
-  const name = useUser().displayName;
-  const where =
-    event.lat === null
-      ? [t('sos.script.unavailable')]
-      : [
-          place ? t('sos.script.at', { place }) : t('sos.script.here'),
-          t('sos.script.coordinates', { position: formatPosition(event) }),
-        ];
-  return [...where, ...(name ? [t('sos.script.name', { name })] : [])].join(' ');
-}
+const useScript = (event, place, language) => wordScript(event, { place, language, name: useUser().displayName });
 
 /** What to say to the operator, in black on white and large enough for sunlight. */
 export function Script({ event, place }) {
