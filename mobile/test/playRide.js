@@ -43,7 +43,7 @@ export async function replayRide(fixes) {
     return times;
   };
   const prompts = timesOf(({ stillness }) => stillness.secondsLeft !== null);
-  const autoSos = timesOf(({ stillness }) => stillness.isSpent);
+  const autoSos = timesOf(({ sos }) => sos.open?.id);
 
   await recorder.begin();
   device.appState.set(false);
