@@ -43,7 +43,8 @@ export function StatusStrip({ navigation, style }) {
           <ChevronRight color={tone.danger} size={18} />
         </Touchable>
       )}
-      {!isConnected && (
+      {/* The SOS guide tells its own delivery, and its position is not saved data. */}
+      {!isConnected && route.name !== 'SosGuide' && (
         <View style={[styles.strip, { backgroundColor: tone.warningTint }]}>
           <CloudOff color={tone.warning} size={16} />
           <Text variant="caption" color="warning" style={styles.message}>

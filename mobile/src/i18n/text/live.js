@@ -1,7 +1,7 @@
 export const id = {
   live: {
     title: 'Lokasi langsung',
-    off: 'Biarkan keluarga memantau perjalanan Anda',
+    off: 'Bagikan ke keluarga',
     on: 'Posisi Anda sedang dibagikan',
     waiting: 'Aktif, menunggu GPS dan sinyal',
     stale: 'Posisi tidak diperbarui selama {{age}}',
@@ -31,7 +31,7 @@ export const id = {
 export const en = {
   live: {
     title: 'Live share',
-    off: 'Let your family follow your ride',
+    off: 'Let family follow you',
     on: 'Your position is being shared',
     waiting: 'On, waiting for GPS and signal',
     stale: 'Position not updated for {{age}}',

@@ -31,7 +31,7 @@ export function RideControls({ status }) {
 
   if (status === 'idle') return <Control icon={Play} label={t('record.start')} onPress={recorder.begin} />;
   return (
-    <Row style={hasJustChanged && styles.deaf}>
+    <Row style={[styles.row, hasJustChanged && styles.deaf]}>
       <Control variant="secondary" icon={Square} label={t('record.stop')} onPress={stop} />
       {status === 'recording' ? (
         <Control variant="solid" icon={Pause} label={t('record.pause')} onPress={recorder.pause} />
@@ -42,4 +42,6 @@ export function RideControls({ status }) {
   );
 }
 
-const styles = StyleSheet.create({ control: { minHeight: 68 }, deaf: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // A browser would select a label at the second tap of a double tap.
+  row: { userSelect: 'none' }, control: { minHeight: 68 }, deaf: { pointerEvents: 'none' } });
