@@ -2,6 +2,7 @@ import { isOnEarth } from '@cyclist-safety/shared/calc/fix';
 import { DAY_MS } from '@cyclist-safety/shared/constants/time';
 import { createTurns } from '../lib/inTurn.js';
 import { reportFault } from '../lib/reportFault.js';
+import { locationChanged, selectIsLocationFailing } from '../store/location.js';
 import { createFixTimes } from './locator/fixTimes.js';
 import { createOngoingNotice, sosAction } from './locator/ongoingNotice.js';
 
@@ -14,7 +15,7 @@ export const allowsLocation = (permission) => permission === 'precise' || permis
 
 /** The only user of the phone's location: one watcher and one notification, for as long as anything holds it. */
 export function createLocator(rider) {
-  const { device, storage } = rider;
+  const { device, storage, store } = rider;
   const holds = new Set();
   const notice = createOngoingNotice(device);
   const inTurn = createTurns();
@@ -41,8 +42,13 @@ export function createLocator(rider) {
     return fix;
   }
 
+  function noteFailing(isFailing) {
+    hasFailed = isFailing;
+    if (isFailing !== selectIsLocationFailing(store.getState())) store.dispatch(locationChanged({ isFailing }));
+  }
+
   function deliver(reported) {
-    hasFailed = false;
+    noteFailing(false);
     const fix = remember(reported);
     if (!fix) return;
     hasDelivered = true;
@@ -67,10 +73,11 @@ export function createLocator(rider) {
     if (isHeld && [...holds].some((hold) => hold.needsFixes)) {
       // A watcher that began with location switched off never starts by itself.
       if (hasFailed) unwatch();
-      stopWatching ??= source.watch(deliver, () => (hasFailed = true), { ask });
+      stopWatching ??= source.watch(deliver, () => noteFailing(true), { ask });
     } else {
       if (stopWatching) storeLastFix();
       unwatch();
+      noteFailing(false);
     }
     await (isHeld ? notice.show([...holds]) : notice.end());
   }
@@ -130,8 +137,8 @@ export function createLocator(rider) {
       hold.detail = detail;
       refresh();
     },
-    /** Starts the watcher for present holders, after a permission was given. */
-    retry: () => void refresh(),
+    /** Starts a watcher that could not run before. With `ask`, Android offers to switch Location on. */
+    retry: ({ ask = false } = {}) => void refresh(ask),
     /** The newest fix of any age and accuracy, also from before a restart, or null. */
     lastFix: () => lastFix,
     /** The last fix that the phone took for any app, or null. It is not kept, and never throws or asks. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { sendSMSAsync } from 'expo-sms';
-import { AppState, Linking, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
 import { startSignedIn } from '../../test/phone/startSignedIn.js';
 import { App } from '../App.js';
 
@@ -55,4 +55,23 @@ test('when neither the composer nor the dialer opens, the guide shows 110 in lar
   await pressSos();
   expect(screen.getByText('110')).toHaveStyle({ fontSize: 80 });
   expect(screen.getByText('The SMS app did not open')).toBeOnTheScreen();
+});
+
+test('with Location switched off, Android offers to switch it on, and the fix then reaches the guide', async () => {
+  const { getCurrentPosition, startObserving } = NativeModules.RNFusedLocation;
+  getCurrentPosition.mockImplementation((_options, _succeed, fail) => fail({ code: 2 }));
+  await pressSos();
+  expect(startObserving.mock.calls).toMatchObject([[{ showLocationDialog: false }]]);
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('geolocationError', { code: 2 }));
+    fireEvent.press(screen.getByText('Switch Location on'));
+    await pass(0);
+    expect(startObserving.mock.lastCall).toMatchObject([{ showLocationDialog: true }]);
+  }
+
+  const coords = { latitude: -6.3, longitude: 106.8, accuracy: 5 };
+  act(() => DeviceEventEmitter.emit('geolocationDidChange', { coords, timestamp: Date.now() }));
+  await pass(0);
+  expect(screen.getByText('-6.30000')).toBeOnTheScreen();
+  expect(screen.queryByText('Switch Location on')).toBeNull();
 });

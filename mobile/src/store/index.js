@@ -2,12 +2,13 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { connection } from './connection.js';
 import { live } from './live.js';
 import { guidance } from './guidance.js';
+import { location } from './location.js';
 import { outbox } from './outbox.js';
 import { recording, stillness } from './recording.js';
 import { session, signedOut } from './session.js';
 import { sos } from './sos.js';
 
-const reduce = combineSlices(connection, guidance, live, outbox, recording, session, sos, stillness);
+const reduce = combineSlices(connection, guidance, live, location, outbox, recording, session, sos, stillness);
 
 /** Managers write to the store and screens read it. Signing out empties everything that was the rider's. */
 export const createStore = () =>

@@ -11,6 +11,8 @@ export const id = {
     sos: 'Mencari lokasi untuk SOS',
     sosUnsent: 'Pesan SOS belum terkirim',
     other: 'Memakai lokasi Anda',
+    off: 'Ponsel tidak memberikan posisi. Pastikan Lokasi menyala.',
+    switchOn: 'Nyalakan Lokasi',
     sosAction: 'SOS',
   },
   record: {
@@ -143,6 +145,8 @@ export const en = {
     sos: 'Locating you for the SOS',
     sosUnsent: 'An SOS message is not sent yet',
     other: 'Using your location',
+    off: 'The phone gives no position. Check that Location is switched on.',
+    switchOn: 'Switch Location on',
     sosAction: 'SOS',
   },
   record: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Button, Notice } from '../../components/index.js';
+import { UnlessLocationOff } from '../../components/readiness/UnlessLocationOff.js';
 import { location } from '../../device/location.js';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -43,7 +44,7 @@ export function RideNotices() {
           message={facts.wasInterrupted ? t('record.interrupted') : t('record.pausedHint')}
         />
       )}
-      {facts.lacksSignal && <Notice kind="warning" message={t('record.noSignal')} />}
+      {facts.lacksSignal && <UnlessLocationOff><Notice kind="warning" message={t('record.noSignal')} /></UnlessLocationOff>}
       {facts.isSpent && <Notice kind="warning" icon={ShieldOff} message={t('record.checkSpent')} />}
     </>
   );
