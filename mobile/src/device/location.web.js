@@ -5,8 +5,10 @@ const PERMISSIONS = { granted: 'precise', prompt: 'denied', denied: 'blocked' };
 // Safari and Firefox go on answering `prompt` after a grant for this visit only.
 let wasGranted = false;
 
+const readStatus = () => navigator.permissions.query({ name: 'geolocation' });
+
 async function permission() {
-  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  const { state } = await readStatus();
   return state === 'prompt' && wasGranted ? 'precise' : PERMISSIONS[state];
 }
 
@@ -17,10 +19,13 @@ export const location = {
   permission,
   async requestPermission() {
     if ((await permission()) !== 'denied') return permission();
-    wasGranted = await locate({ timeout: 1, maximumAge: Infinity }).then(
-      () => true,
-      (error) => error.code !== error.PERMISSION_DENIED,
+    const status = await readStatus();
+    // It has no timeout, because Chromium's can run out before the rider has answered.
+    const located = locate({ maximumAge: Infinity }).then(
+      () => (wasGranted = true),
+      (error) => (wasGranted = error.code === error.POSITION_UNAVAILABLE),
     );
+    await Promise.race([located, new Promise((resolve) => (status.onchange = resolve))]);
     return permission();
   },
   // No page can open the browser's settings.
