@@ -1,4 +1,4 @@
-import { HIDDEN_IDS } from './riders.js';
+import { HIDDEN_IDS, RIDER_COLUMNS } from './riders.js';
 
 export async function replaceNameKeys(db, { id, regionCode }, rows) {
   await db.query('DELETE FROM name_keys WHERE user_id = $1', [id]);
@@ -22,18 +22,18 @@ const turnsWhere = (condition) => `
  * The first `limit` other riders with a key that starts with one of `prefixes`, the viewer's region first. The
  * prefixes take turns, so that one common name cannot crowd out the other readings of a typo.
  */
-export async function findIdsByPrefix(db, viewer, prefixes, limit) {
-  const rows = await db.query(
-    `WITH hidden AS (${HIDDEN_IDS})
-     SELECT user_id FROM unnest($2::text[]) AS prefix, LATERAL (
-       (${turnsWhere('region_code = $4')})
-       UNION ALL SELECT user_id, turn + $3 FROM (${turnsWhere('true')}) AS anywhere
-     ) AS found
-     GROUP BY user_id ORDER BY min(turn), user_id LIMIT $3`,
+export const findRidersByPrefix = (db, viewer, prefixes, limit) =>
+  db.query(
+    `WITH hidden AS (${HIDDEN_IDS}), best AS (
+       SELECT user_id AS id, min(turn) AS turn FROM unnest($2::text[]) AS prefix, LATERAL (
+         (${turnsWhere('region_code = $4')})
+         UNION ALL SELECT user_id, turn + $3 FROM (${turnsWhere('true')}) AS anywhere
+       ) AS found
+       GROUP BY user_id ORDER BY min(turn), user_id LIMIT $3
+     )
+     SELECT ${RIDER_COLUMNS} FROM best JOIN users USING (id) ORDER BY turn, id`,
     [viewer.id, prefixes, limit, viewer.regionCode],
   );
-  return rows.map((row) => row.userId);
-}
 
 /**
  * For each place in `prefix`, the `letters` from space to z with which any key goes on from there. It hops from

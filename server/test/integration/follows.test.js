@@ -18,6 +18,7 @@ describe('search', async () => {
     regionCode: '51',
   });
   await riders('Wulan Ayu', 'José Ma’ruf', '🚴Gowes & Kopi (JKT)', 'Nur Haliza');
+  await riders('Mochammad Rizqi Pratama', 'M. Yusuf', 'Achmad Soedjono', 'Łukasz Østby', 'Дмитрий');
   const search = (q) => namesAt(seeker, `/users?q=${encodeURIComponent(q)}`);
   const WULANS = ['Ni Luh Wulan Wulan', 'Wulandari Putri', 'Wulan Ayu', 'Bulan Sabit'];
 
@@ -37,10 +38,22 @@ describe('search', async () => {
     ['wualndari', 'Wulandari Putri'],
     ['wulandari ptri', 'Wulandari Putri'],
     ['nurhaliza', 'Nur Haliza'],
+    ['muhamad rizky', 'Mochammad Rizqi Pratama'],
+    ['M. Rizki', 'Mochammad Rizqi Pratama'],
+    ['moh riz', 'Mochammad Rizqi Pratama'],
+    ['Muhammad Yusuf', 'M. Yusuf'],
+    ['ahmad sujono', 'Achmad Soedjono'],
+    ['lukasz ostby', 'Łukasz Østby'],
+    ['дмиртий', 'Дмитрий'],
+    ['wulandarix', 'Wulandari Putri'],
     ['gowes kopi', '🚴Gowes & Kopi (JKT)'],
     ['🚴', '🚴Gowes & Kopi (JKT)'],
   ])('"%s" finds %s', async (q, name) => {
     expect(await search(q)).toContain(name);
+  });
+
+  test('a first letter finds only names that are written with it', async () => {
+    expect([await search('y'), await search('i')]).toEqual([['M. Yusuf'], []]);
   });
 
   test('numbers, wildcards and an empty search find nobody', async () => {

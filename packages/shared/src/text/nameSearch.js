@@ -1,6 +1,27 @@
 const MAX_KEY_LENGTH = 64;
 const REORDERED_WORD_COUNT = 5;
 
+// Sorts after every Latin letter, so that keys by sound stay out of a search as typed.
+const BY_SOUND = '~';
+
+/** Applied in order, these make one of the ways in which Indonesians spell a name. */
+const SAME_SOUNDS = [
+  [/oe/g, 'u'],
+  [/dj/g, 'j'],
+  [/tj/g, 'c'],
+  [/[ck]h/g, 'h'],
+  [/([dt])h/g, '$1'],
+  [/q/g, 'k'],
+  [/v/g, 'f'],
+  [/[yı]/g, 'i'],
+  [/[zß]/g, 's'],
+  [/ø/g, 'o'],
+  [/ł/g, 'l'],
+  [/đ/g, 'd'],
+  [/([a-z])\1+/g, '$1'],
+  [/\b(m[ou]h(am[ae]d)?|mhd) /g, 'm '],
+];
+
 const wordsOf = (text) =>
   text
     .normalize('NFKD')
@@ -24,20 +45,24 @@ export function nameKeys(name) {
   return keys.sort().filter((key, index) => !keys[index + 1]?.startsWith(key));
 }
 
+/** A key or prefix by its sound: the same for Mochammad Rizqi and M. Rizky. */
+export const soundKey = (key) =>
+  BY_SOUND + SAME_SOUNDS.reduce((text, [spelling, sound]) => text.replace(spelling, sound), key);
+
 /**
  * What `prefix` would be with one letter dropped, added, changed or swapped. None begins another.
- * `lettersAt(index)` lists the letters worth trying in that place.
+ * `choices` lists the letters worth trying in each place, as far as the typo may lie.
  */
-export function typoPrefixes(prefix, lettersAt) {
+export function typoPrefixes(prefix, choices) {
   const letters = [...prefix];
-  const edits = letters.flatMap((letter, index) => {
+  const edits = letters.slice(0, choices.length).flatMap((letter, index) => {
     const before = letters.slice(0, index).join('');
     const [next = '', ...rest] = letters.slice(index + 1);
     const after = next + rest.join('');
     return [
       before + after,
       before + next + letter + rest.join(''),
-      ...lettersAt(index).flatMap((other) => [before + other + after, before + other + letter + after]),
+      ...choices[index].flatMap((other) => [before + other + after, before + other + letter + after]),
     ];
   });
   const shortest = [];

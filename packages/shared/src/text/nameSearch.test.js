@@ -40,9 +40,8 @@ test('any one slip of the thumb still leads to the name', () => {
       fc.stringMatching(/^[a-z0-9]$/),
       (name, place, slip, letter) => {
         const typed = name.slice(0, place % name.length) + slip(name.slice(place % name.length), letter);
-        expect(
-          typoPrefixes(typed, (index) => [...name.charAt(index)]).filter((prefix) => name.startsWith(prefix)),
-        ).toHaveLength(1);
+        const choices = [...typed].map((_, index) => [...name.charAt(index)]);
+        expect(typoPrefixes(typed, choices).filter((prefix) => name.startsWith(prefix))).toHaveLength(1);
       },
     ),
     { seed: 5, numRuns: 300 },
