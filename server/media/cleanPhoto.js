@@ -7,6 +7,7 @@ import {
   PHOTO_SIDE_PX,
 } from '@cyclist-safety/shared/constants/media';
 import sharp from 'sharp';
+import { atMost } from './atMost.js';
 
 const MAX_SIDE_PX = 30_000;
 // A ride card with no background has white lettering.
@@ -14,16 +15,14 @@ const BEHIND_TRANSPARENCY = '#0A0A0A';
 /** The first bytes of a JPEG, a PNG and a WebP. Nothing else reaches a decoder. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+// Fitting Huffman tables to a photo takes two thirds of the encoding. MozJPEG's quantisation saves as many bytes.
+const ENCODING = { quality: PHOTO_QUALITY_PERCENT, optimiseCoding: false, quantisationTable: 3 };
+
 // No file is read twice, and the cache would hold deleted uploads open.
 sharp.cache(false);
 
 // Two at a time bound the memory, and leave half of Node's threads to files and name lookups.
-const lanes = [Promise.resolve(), Promise.resolve()];
-function inTurn(work) {
-  const result = lanes.shift().then(work);
-  lanes.push(Promise.allSettled([result]));
-  return result;
-}
+const inTurn = atMost(2);
 
 function refuseDamaged() {
   throw new ApiError(422, 'damaged_image', 'The photo is damaged or cut short');
@@ -47,26 +46,21 @@ async function checkPhoto(file) {
   }
 }
 
-const shrink = (image, sidePx) =>
-  image.resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' });
-
-const decode = (file) =>
-  // Some phones write JPEGs that draw a harmless warning, which sharp's default would refuse.
-  shrink(sharp(file, { failOn: 'truncated', autoOrient: true }), PHOTO_SIDE_PX.full)
+const encode = (image, sidePx) =>
+  image
+    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
     .flatten({ background: BEHIND_TRANSPARENCY })
-    .raw()
+    .jpeg(ENCODING)
     .toBuffer({ resolveWithObject: true });
 
 /** The photo in `file` as upright sRGB JPEGs with no metadata: `{width, height, bytesBySize}`. */
 export async function cleanPhoto(file) {
   await checkPhoto(file);
   return inTurn(async () => {
-    const { data: pixels, info } = await decode(file).catch(refuseDamaged);
-    const encode = (sidePx) =>
-      shrink(sharp(pixels, { raw: info }), sidePx)
-        .jpeg({ quality: PHOTO_QUALITY_PERCENT })
-        .toBuffer();
-    const [full, thumb] = await Promise.all([encode(PHOTO_SIDE_PX.full), encode(PHOTO_SIDE_PX.thumb)]);
+    // Some phones write JPEGs that draw a harmless warning, which sharp's default would refuse.
+    const upload = sharp(file, { failOn: 'truncated', autoOrient: true });
+    const { data: full, info } = await encode(upload, PHOTO_SIDE_PX.full).catch(refuseDamaged);
+    const { data: thumb } = await encode(sharp(full), PHOTO_SIDE_PX.thumb);
     return { width: info.width, height: info.height, bytesBySize: { full, thumb } };
   });
 }

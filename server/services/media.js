@@ -27,8 +27,10 @@ async function erase(ctx, rows) {
 
 export async function uploadMedia(ctx, user, { file, id: key = randomUUID() }) {
   const { db, clock } = ctx;
-  const { width, height, bytesBySize } = await cleanPhoto(file);
-  await erase(ctx, await findDiscardedByKey(db, key, clock.iso()));
+  const [{ width, height, bytesBySize }] = await Promise.all([
+    cleanPhoto(file),
+    findDiscardedByKey(db, key, clock.iso()).then((rows) => erase(ctx, rows)),
+  ]);
   const discardAt = clock.iso(UNATTACHED_LIFE_MS);
   const media = await findOrInsertMedia(db, { key, userId: user.id, width, height, discardAt });
   if (media.userId !== user.id) throw idTaken();
