@@ -1,3 +1,4 @@
+import { prepared } from '../lib/preparedSql.js';
 import { HIDDEN_IDS, RIDER_COLUMNS } from './riders.js';
 
 export async function replaceNameKeys(db, { id, regionCode }, rows) {
@@ -24,14 +25,14 @@ const turnsWhere = (condition) => `
  */
 export const findRidersByPrefix = (db, viewer, prefixes, limit) =>
   db.query(
-    `WITH hidden AS (${HIDDEN_IDS}), best AS (
+    prepared(`WITH hidden AS (${HIDDEN_IDS}), best AS (
        SELECT user_id AS id, min(turn) AS turn FROM unnest($2::text[]) AS prefix, LATERAL (
          (${turnsWhere('region_code = $4')})
          UNION ALL SELECT user_id, turn + $3 FROM (${turnsWhere('true')}) AS anywhere
        ) AS found
        GROUP BY user_id ORDER BY min(turn), user_id LIMIT $3
      )
-     SELECT ${RIDER_COLUMNS} FROM best JOIN users USING (id) ORDER BY turn, id`,
+     SELECT ${RIDER_COLUMNS} FROM best JOIN users USING (id) ORDER BY turn, id`),
     [viewer.id, prefixes, limit, viewer.regionCode],
   );
 
@@ -41,13 +42,14 @@ export const findRidersByPrefix = (db, viewer, prefixes, limit) =>
  */
 export const findBranches = (db, prefix) =>
   db.query(
-    `WITH RECURSIVE branches (place, stem, letter) AS (
-       SELECT place, left($1, place - 1), chr(31) COLLATE "C" FROM generate_series(1, length($1)) AS place
+    prepared(`WITH RECURSIVE branches (place, stem, letter) AS (
+       SELECT place::int, left($1, place::int - 1), chr(31) COLLATE "C"
+       FROM unnest(string_to_array($1, NULL)) WITH ORDINALITY AS typed (letter, place)
        UNION ALL SELECT place, stem, next.letter FROM branches, LATERAL (
          SELECT substr(key, place, 1) AS letter FROM name_keys
          WHERE key >= stem || chr(ascii(branches.letter) + 1) AND key < stem || '{' ORDER BY key LIMIT 1
        ) AS next
      )
-     SELECT replace(string_agg(letter, ''), chr(31), '') AS letters FROM branches GROUP BY place ORDER BY place`,
+     SELECT replace(string_agg(letter, ''), chr(31), '') AS letters FROM branches GROUP BY place ORDER BY place`),
     [prefix],
   );
