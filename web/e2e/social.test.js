@@ -46,6 +46,10 @@ test('a rider finds and follows others, offline too, then removes a follower and
   await phone.sees(CITRA);
   await phone.review('social');
   await phone.press(t('social.find'));
+  await phone.fill(t('social.searchField'), 'nobody');
+  await phone.sees(t('social.noMatch'));
+  await phone.press(t('social.clearSearch'));
+  await phone.sees(CITRA);
   await phone.fill(t('social.searchField'), 'SANTSOO');
   await phone.lacks(CITRA);
   await phone.sees(BUDI);
@@ -61,17 +65,17 @@ test('a rider finds and follows others, offline too, then removes a follower and
   await expect.poll(() => namesAt(dewi, '/me/following')).toEqual([BUDI]);
   await phone.review('social-profile');
 
-  const budisRing = phone.page.getByLabel(
+  const budisRings = phone.page.getByLabel(
     t('stories.ring', { name: BUDI, count: 1, state: t('stories.state.unseen') }),
   );
-  await budisRing.waitFor({ state: 'attached' });
+  await expect.poll(() => budisRings.count()).toBe(2);
   await phone.context.setOffline(true);
   await phone.press(t('social.more'));
   await phone.press(t('social.block.action'));
   await phone.sees(t('social.block.effect'));
   await phone.press(t('social.block.action'));
   await phone.sees(t('social.noMatch'));
-  await budisRing.waitFor({ state: 'detached' });
+  await expect.poll(() => budisRings.count()).toBe(0);
   await phone.context.setOffline(false);
   await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([]);
 
@@ -96,6 +100,38 @@ test('a rider finds and follows others, offline too, then removes a follower and
   await phone.press(`${t('blocked.unblock')}: ${BUDI}`);
   await phone.sees(t('blocked.empty'));
   await expect.poll(() => namesAt(budi, '/users?q=dewi')).toEqual([DEWI]);
+});
+
+test('a row stays where it is after a follow or an unfollow, so a slip can be undone', async () => {
+  const [hana, indra, joko] = await signInAll(server, ['Hana', 'Indra', 'Joko'], { regionCode: '34' });
+  for (const fan of [indra, joko]) await fan.put(`/follows/${hana.id}`);
+  await rideOn(server, hana, 3);
+  const phone = await openPhone({ rider: hana, path: 'social' });
+  const pressUntilRead = async (label, route) => {
+    const reread = phone.page.waitForResponse(route);
+    await phone.press(label);
+    await (await reread).finished();
+  };
+
+  await phone.sees(t('streak.rideToday'));
+  await pressUntilRead(`${t('social.follow')}: Joko`, /me\/suggestions/);
+  await pressUntilRead(`${t('social.follow')}: Indra`, /me\/suggestions/);
+  await phone.review('social-followed');
+  await phone.press(`${t('social.followed')}: Joko`);
+  await expect.poll(() => namesAt(hana, '/me/following')).toEqual(['Indra']);
+
+  await phone.press(t('social.myProfile'));
+  await phone.press(t('social.changeName'));
+  await phone.fill(t('profile.name'), 'Hana Safitri');
+  await phone.press(t('common.save'));
+  await phone.sees('Hana Safitri');
+  await phone.review('social-own-profile');
+  await phone.press(`1 ${t('social.following')}`);
+  await phone.sees('Indra');
+  await pressUntilRead(`${t('social.followed')}: Indra`, /users\/.+\/following/);
+  expect(await namesAt(hana, '/me/following')).toEqual([]);
+  await phone.press(`${t('social.follow')}: Indra`);
+  await expect.poll(() => namesAt(hana, '/me/following')).toEqual(['Indra']);
 });
 
 test('a co-rider tagged offline gets a copy and a place on the card, and unlocks wait for the end of a ride or an SOS', async () => {

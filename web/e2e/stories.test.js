@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { LANGUAGES } from '../../mobile/src/i18n/index.js';
 import { drawPhoto, postStory, storedPhotos } from '../../server/test/support/photos.js';
+import { signInAll } from '../../server/test/support/social.js';
 import { useTestServer } from '../../server/test/support/useTestServer.js';
 import { LANGUAGE, t } from './support/phone.js';
 import { usePhones } from './support/usePhones.js';
@@ -182,6 +183,34 @@ test('a Story is posted offline, watched, reported, removed, and the rest expire
   await reader.page.reload();
   await reader.sees(t('stories.none'));
   expect(storedPhotos(server)).toEqual([]);
+});
+
+test("a profile plays that rider's Stories alone, clear of the phone's navigation bar", async () => {
+  const [viewport, bottom] = [{ width: 360, height: 640 }, 48];
+  const [tono, umi, vina] = await signInAll(server, ['Tono', 'Umi', 'Vina']);
+  for (const author of [vina, umi]) {
+    await tono.put(`/follows/${author.id}`);
+    await postStory(author, `Dari ${author.user.displayName}`);
+  }
+  const phone = await openPhone({
+    rider: tono,
+    path: `riders/${umi.id}`,
+    viewport,
+    async beforeLoad({ context, page }) {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom } });
+    },
+  });
+  await control(phone, ring('Umi', 1, 'unseen')).waitFor();
+  await phone.review('profile-with-story');
+  await phone.press(ring('Umi', 1, 'unseen'));
+  await phone.press(t('stories.pause'));
+  const { y, height } = await control(phone, 'Dari Umi').boundingBox();
+  expect(y + height).toBeLessThanOrEqual(viewport.height - bottom);
+
+  await control(phone, t('stories.next')).press('Enter');
+  await control(phone, ring('Umi', 1, 'seen')).waitFor();
+  expect((await feedOf(vina))[0].viewCount).toBe(0);
 });
 
 test('a lesson is read and its quiz taken offline, after an admin has edited it', async () => {

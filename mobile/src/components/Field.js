@@ -8,8 +8,22 @@ import { Text } from './Text.js';
 /** A sheet swaps in its own input, which lifts it above the keyboard. */
 export const InputContext = createContext(TextInput);
 
-/** A labelled text input with its error beneath. With an `icon`, as for search, the label is its placeholder. */
-export function Field({ label, hint, error, icon: Icon, style, inputStyle, onFocus, onBlur, ...props }) {
+/**
+ * A labelled text input with its error beneath. With an `icon`, as for search, the label is its placeholder.
+ * `action` is a control at the end of the box.
+ */
+export function Field({
+  label,
+  hint,
+  error,
+  icon: Icon,
+  action,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const tone = useTone();
   const Input = useContext(InputContext);
   const [isFocused, setIsFocused] = useState(false);
@@ -39,6 +53,7 @@ export function Field({ label, hint, error, icon: Icon, style, inputStyle, onFoc
           style={[styles.input, props.multiline && styles.multiline, { color: tone.text }, inputStyle]}
           {...props}
         />
+        {action}
       </Row>
       {error || hint ? (
         <Text

@@ -4,7 +4,7 @@ import { colors, radii } from '../theme/index.js';
 import { useTone } from '../theme/Tone.js';
 
 /** `share` runs from 0 to 1. */
-export function ProgressBar({ label, share, color = colors.accent, height = 8, style }) {
+export function ProgressBar({ label, share, height = 8, style }) {
   const tone = useTone();
   const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
@@ -17,7 +17,7 @@ export function ProgressBar({ label, share, color = colors.accent, height = 8, s
       aria-valuenow={percent}
       style={[styles.track, { height, backgroundColor: tone.border }, style]}
     >
-      <View style={[styles.track, { height, width: `${percent}%`, backgroundColor: color }]} />
+      <View style={[styles.track, { height, width: `${percent}%`, backgroundColor: colors.accent }]} />
     </View>
   );
 }

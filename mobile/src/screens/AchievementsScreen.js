@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BadgeSheet } from '../components/badges/BadgeSheet.js';
+import { BadgeShelf } from '../components/badges/BadgeShelf.js';
+import { nearestBadges } from '../components/badges/nearestBadges.js';
 import { UnlockDialog } from '../components/badges/UnlockDialog.js';
-import { Button, ChipStrip, ProgressBar, QueryState, Row, Screen } from '../components/index.js';
+import { Button, ChipStrip, ProgressBar, QueryState, Screen } from '../components/index.js';
 import { useAchievements } from '../data/hooks/useAchievements.js';
 import { gutter } from '../theme/index.js';
-import { BadgeTile } from './Achievements/BadgeTile.js';
+import { LockedBadges } from './Achievements/LockedBadges.js';
 
 const tab = (screen) => ['Tabs', { screen }, { pop: true }];
 
@@ -23,8 +25,7 @@ const WAYS = {
   hostedEvents: tab('Events'),
 };
 const FILTERS = ['all', ...ACHIEVEMENT_CATEGORIES];
-
-const earnedFirst = (a, b) => Number(!a.earnedAt) - Number(!b.earnedAt);
+const NEAREST_COUNT = 2;
 
 export function AchievementsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -33,6 +34,10 @@ export function AchievementsScreen({ navigation }) {
   const [opened, setOpened] = useState(null);
   const earned = badges.filter((badge) => badge.earnedAt).length;
   const tally = badges.length > 0 && t('achievements.tally', { earned, total: badges.length });
+  const shown = badges.filter(({ category }) => filter === 'all' || category === filter);
+  const won = shown.filter((badge) => badge.earnedAt);
+  const nearest = nearestBadges(shown).slice(0, NEAREST_COUNT);
+  const further = shown.filter((badge) => !badge.earnedAt && !nearest.includes(badge));
 
   function pursue({ fact }) {
     setOpened(null);
@@ -53,21 +58,16 @@ export function AchievementsScreen({ navigation }) {
                 onChange={setFilter}
                 style={styles.strip}
               />
-              <Row gap={8} wrap style={styles.grid}>
-                {badges
-                  .filter(({ category }) => filter === 'all' || category === filter)
-                  .sort(earnedFirst)
-                  .map((badge) => (
-                    <BadgeTile key={badge.code} badge={badge} onPress={() => setOpened(badge)} />
-                  ))}
-              </Row>
+              <LockedBadges title={t('achievements.nearest')} badges={nearest} onOpen={setOpened} />
+              {won.length > 0 && <BadgeShelf title={t('achievements.earned')} badges={won} />}
+              <LockedBadges title={t('achievements.further')} badges={further} onOpen={setOpened} />
             </>
           )}
         </QueryState>
       </Screen>
       {opened && (
         <BadgeSheet badge={opened} onClose={() => setOpened(null)}>
-          {!opened.earnedAt && opened.fact in WAYS && (
+          {opened.fact in WAYS && (
             <Button variant="solid" label={t(`badge.way.${opened.fact}`)} onPress={() => pursue(opened)} />
           )}
         </BadgeSheet>
@@ -77,7 +77,4 @@ export function AchievementsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -gutter },
-  grid: { alignItems: 'stretch' },
-});
+const styles = StyleSheet.create({ strip: { marginHorizontal: -gutter } });

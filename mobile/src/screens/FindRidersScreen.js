@@ -2,10 +2,11 @@ import { contract } from '@cyclist-safety/shared/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState, Field, PagedList, Screen } from '../components/index.js';
+import { EmptyState, Field, IconButton, PagedList, Screen } from '../components/index.js';
 import { useScrollProps } from '../components/screen/useScrollProps.js';
 import { FollowButton } from '../components/social/FollowButton.js';
 import { RiderRow } from '../components/social/RiderRow.js';
@@ -51,6 +52,18 @@ export function FindRidersScreen() {
         value={typed}
         onChangeText={setTyped}
         maxLength={contract.follows.search.query.shape.q.maxLength}
+        action={
+          typed !== '' && (
+            <IconButton
+              variant="plain"
+              icon={X}
+              size={44}
+              label={t('social.clearSearch')}
+              onPress={() => setTyped('')}
+              style={styles.clear}
+            />
+          )
+        }
         autoFocus
         autoCorrect={false}
         enterKeyHint="search"
@@ -62,6 +75,7 @@ export function FindRidersScreen() {
 }
 
 const styles = StyleSheet.create({
+  clear: { marginRight: -10 },
   search: {
     alignSelf: 'center',
     width: '100%',

@@ -3,7 +3,7 @@ import { contract } from '@cyclist-safety/shared/contract';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../components/Avatar.js';
 import { Card, EmptyState, ListRow, PagedList, Row, Screen, Text } from '../components/index.js';
 import { nameOf, RiderRow } from '../components/social/RiderRow.js';
@@ -11,6 +11,7 @@ import { useApiList } from '../data/hooks/useApi.js';
 import { useRiders } from '../data/hooks/useFollows.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { useFormat } from '../hooks/useFormat.js';
+import { radii, tones } from '../theme/index.js';
 import { Tone, useTone } from '../theme/Tone.js';
 
 const PODIUM_RANKS = 3;
@@ -59,7 +60,8 @@ function OwnStanding({ me }) {
 
 export function LeaderboardScreen() {
   const { t } = useTranslation();
-  const region = regionOf(useUser().regionCode);
+  const user = useUser();
+  const region = regionOf(user.regionCode);
   const list = useApiList(contract.streaks.leaderboard, { query: { regionCode: region?.code } });
   return (
     <Screen
@@ -71,7 +73,11 @@ export function LeaderboardScreen() {
       <PagedList
         list={list}
         items={useRiders(list.items)}
-        renderItem={(person) => <Standing person={person} />}
+        renderItem={(person) => (
+          <View style={person.id === user.id && styles.ownRow}>
+            <Standing person={person} />
+          </View>
+        )}
         header={
           <Text variant="small" color="muted">
             {t('streak.rule')}
@@ -83,4 +89,8 @@ export function LeaderboardScreen() {
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 28 }, own: { paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  rank: { minWidth: 28 },
+  own: { paddingVertical: 8 },
+  ownRow: { margin: -6, padding: 6, borderRadius: radii.card, backgroundColor: tones.light.accentTint },
+});

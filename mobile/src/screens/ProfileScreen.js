@@ -1,14 +1,16 @@
 import { contract } from '@cyclist-safety/shared/contract';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryState, Screen } from '../components/index.js';
+import { BadgeShelf } from '../components/badges/BadgeShelf.js';
+import { Button, IconButton, Notice, QueryState, Screen } from '../components/index.js';
 import { hasData } from '../components/QueryState.js';
 import { FollowButton } from '../components/social/FollowButton.js';
 import { nameOf } from '../components/social/RiderRow.js';
+import { toBadges } from '../data/hooks/useAchievements.js';
 import { useApiQuery } from '../data/hooks/useApi.js';
 import { usePendingFollows } from '../data/hooks/useFollows.js';
 import { useUser } from '../data/hooks/useUser.js';
 import { afterPending } from '../data/pendingFollows.js';
-import { EarnedBadges } from './Profile/EarnedBadges.js';
 import { ProfileFigures } from './Profile/ProfileFigures.js';
 import { ProfileHeader } from './Profile/ProfileHeader.js';
 import { ProfileMenu } from './Profile/ProfileMenu.js';
@@ -22,16 +24,30 @@ function profileAfterPending(profile, pending) {
 export function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const isOwn = useUser().id === id;
+  const { id: ownId, displayName, regionCode } = useUser();
+  const isOwn = ownId === id;
   // Rides and badges change a profile too, so it is read afresh on each visit.
   const query = useApiQuery(contract.follows.profile, { params: { id } }, { staleTime: 0 });
   const pending = usePendingFollows();
-  const person = hasData(query) && profileAfterPending(query.data, pending);
+  const person = hasData(query) && {
+    ...profileAfterPending(query.data, pending),
+    ...(isOwn && { displayName, regionCode }),
+  };
 
   return (
     <Screen
       title={isOwn ? t('social.myProfile') : t('social.profile')}
-      actions={person && !isOwn && <ProfileMenu person={person} onBlocked={navigation.goBack} />}
+      actions={
+        isOwn ? (
+          <IconButton
+            icon={Pencil}
+            label={t('social.changeName')}
+            onPress={() => navigation.navigate('Name')}
+          />
+        ) : (
+          person && <ProfileMenu person={person} onBlocked={navigation.goBack} />
+        )
+      }
       onRefresh={query.refetch}
     >
       <QueryState query={query}>
@@ -44,7 +60,7 @@ export function ProfileScreen({ navigation, route }) {
               <FollowButton person={person} small={false} />
             )}
             <ProfileFigures totals={person.totals} streak={person.streak} />
-            <EarnedBadges achievements={person.achievements}>
+            <BadgeShelf title={t('achievements.title')} badges={toBadges(person.achievements)}>
               {isOwn && (
                 <Button
                   small
@@ -53,7 +69,7 @@ export function ProfileScreen({ navigation, route }) {
                   onPress={() => navigation.navigate('Achievements')}
                 />
               )}
-            </EarnedBadges>
+            </BadgeShelf>
           </>
         )}
       </QueryState>

@@ -23,6 +23,7 @@ function Player({ rings, userId, loadMore }) {
   );
 }
 
+/** Plays the Stories of `userId`, and then other authors' unless `isAlone`. */
 export function StoryViewerScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { userId } = useRider();
@@ -31,9 +32,11 @@ export function StoryViewerScreen({ route: { params } }) {
     refetchOnMount: params.userId === userId ? 'always' : true,
   });
   const [hasBegun, setHasBegun] = useState(false);
-  if (!hasBegun && rings.some((ring) => ring.userId === params.userId)) setHasBegun(true);
+  const isOpened = (ring) => ring.userId === params.userId;
+  if (!hasBegun && rings.some(isOpened)) setHasBegun(true);
 
-  if (hasBegun) return <Player rings={rings} userId={params.userId} loadMore={loadMore} />;
+  const played = params.isAlone ? rings.filter(isOpened) : rings;
+  if (hasBegun) return <Player rings={played} userId={params.userId} loadMore={loadMore} />;
   return (
     <Screen dark title={t('stories.title')}>
       <QueryState query={feed}>

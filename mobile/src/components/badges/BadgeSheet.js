@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ProgressBar, Sheet, Stack, Text } from '../index.js';
 import { Badge } from './Badge.js';
 import { badgeName, badgeStatus, badgeTask } from './badgeText.js';
+import { shareOf } from './nearestBadges.js';
 
 /** One badge up close. Its children are the button that leads towards it. */
 export function BadgeSheet({ badge, onClose, children }) {
@@ -16,7 +17,7 @@ export function BadgeSheet({ badge, onClose, children }) {
         </Text>
         <Text center>{badgeTask(badge)}</Text>
       </Stack>
-      {!badge.earnedAt && <ProgressBar label={badgeName(badge)} share={badge.progress / badge.target} />}
+      {!badge.earnedAt && <ProgressBar label={badgeName(badge)} share={shareOf(badge)} />}
       <Text variant="smallStrong" color={badge.earnedAt ? 'success' : 'muted'} center>
         {badgeStatus(badge)}
       </Text>

@@ -7,9 +7,7 @@ import { ListRow } from '../ListRow.js';
 export const nameOf = (person) => person.displayName ?? i18n.t('social.unnamed');
 
 const describe = (person) =>
-  [person.followsYou && i18n.t('social.followsYou'), regionOf(person.regionCode)?.name]
-    .filter(Boolean)
-    .join(' · ');
+  person.followsYou ? i18n.t('social.followsYou') : regionOf(person.regionCode)?.name;
 
 /** Another rider in a list. It opens their profile. */
 export function RiderRow({ person, hint = describe(person), ...props }) {

@@ -6,7 +6,7 @@ import { useStoryRings } from '../../data/hooks/useStoryRings.js';
 import { gutter, radii } from '../../theme/index.js';
 import { useTone } from '../../theme/Tone.js';
 import { Button, IconDisc, Row, Stack, Text, Touchable } from '../index.js';
-import { nameOf } from '../social/RiderRow.js';
+import { ringLabel, ringName } from './ringText.js';
 import { RING_SIZE, StoryRing } from './StoryRing.js';
 
 const PLACEHOLDER_OPACITIES = [1, 0.6, 0.3];
@@ -27,15 +27,12 @@ const Tile = ({ name, isBold, children, ...props }) => (
 );
 
 function RingTile({ ring }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const name = ring.isOwn ? t('stories.yours') : nameOf(ring.latest);
-  const state = ring.latest.isPending ? 'pending' : ring.hasUnseen ? 'unseen' : 'seen';
   return (
     <Tile
-      name={name}
+      name={ringName(ring)}
       isBold={ring.hasUnseen}
-      label={t('stories.ring', { name, count: ring.stories.length, state: t(`stories.state.${state}`) })}
+      label={ringLabel(ring)}
       onPress={() => navigation.navigate('StoryViewer', { userId: ring.userId })}
     >
       <StoryRing ring={ring} />

@@ -9,7 +9,6 @@ import * as events from './events.js';
 import * as follows from './follows.js';
 import * as guidance from './guidance.js';
 import * as hazards from './hazards.js';
-import * as home from './home.js';
 import * as leaderboard from './leaderboard.js';
 import * as learn from './learn.js';
 import * as live from './live.js';
@@ -37,7 +36,6 @@ export const TEXTS = [
   follows,
   guidance,
   hazards,
-  home,
   leaderboard,
   learn,
   live,

@@ -3,7 +3,8 @@ export const id = {
     current: 'Beruntun, hari',
     best: 'Rekor, hari',
     rank: 'Peringkat',
-    rideBy: 'Gowes paling lambat {{date}} agar tidak terputus.',
+    rideBy: 'Gowes paling lambat hari {{day}} agar tidak terputus.',
+    rideToday: 'Hari terakhir: gowes 1 km hari ini agar tidak terputus.',
     rule: 'Tiap hari dengan gowes minimal 1 km dihitung. Istirahat sampai dua hari tidak memutusnya.',
   },
   leaderboard: {
@@ -22,7 +23,8 @@ export const en = {
     current: 'Streak, days',
     best: 'Best, days',
     rank: 'Rank',
-    rideBy: 'Ride by {{date}} to keep it going.',
+    rideBy: 'Ride by {{day}} to keep it going.',
+    rideToday: 'Last day: ride 1 km today to keep it going.',
     rule: 'Each day with a ride of 1 km or more counts. Up to two rest days in a row keep a streak alive.',
   },
   leaderboard: {

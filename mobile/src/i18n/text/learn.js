@@ -39,7 +39,7 @@ export const id = {
     title: 'Judul',
     body: 'Isi (Markdown)',
     bodyHint:
-      'HTML dan gambar dari luar tidak ditampilkan. Untuk diagram, tulis ![keterangan](diagram:blind-spots) atau ![keterangan](diagram:hand-signals).',
+      'HTML dan gambar dari luar tidak ditampilkan. Untuk diagram, tulis:\n![keterangan](diagram:blind-spots)\n![keterangan](diagram:hand-signals)',
     question: 'Pertanyaan',
     option: 'Pilihan {{letter}}',
     addOption: 'Tambah pilihan',
@@ -112,7 +112,7 @@ export const en = {
     title: 'Title',
     body: 'Content (Markdown)',
     bodyHint:
-      'HTML and outside pictures are not rendered. For a diagram, write ![description](diagram:blind-spots) or ![description](diagram:hand-signals).',
+      'HTML and outside pictures are not rendered. For a diagram, write:\n![description](diagram:blind-spots)\n![description](diagram:hand-signals)',
     question: 'Question',
     option: 'Option {{letter}}',
     addOption: 'Add an option',

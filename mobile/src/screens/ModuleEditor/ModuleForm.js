@@ -71,7 +71,11 @@ export function ModuleForm({ id, language, lesson = EMPTY_LESSON }) {
     </>
   );
   return (
-    <Screen title={t('lessonEditor.screen')} subtitle={LANGUAGES[language]} footer={footer}>
+    <Screen
+      title={lesson === EMPTY_LESSON ? t('lessonEditor.add') : t('lessonEditor.screen')}
+      subtitle={LANGUAGES[language]}
+      footer={footer}
+    >
       <ChipChoice label={t('lessonEditor.screen')} options={parts} value={part} onChange={setPart} />
       <Part form={form} />
     </Screen>

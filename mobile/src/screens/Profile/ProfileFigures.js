@@ -12,18 +12,15 @@ export function ProfileFigures({ totals, streak }) {
     <Tone dark>
       <Card style={styles.card}>
         <Metric label={t('social.totalKm')} value={format.km(totals.distanceM)} />
-        <Row style={styles.pair}>
-          <Metric grow size="figure" label={t('social.rideCount')} value={format.number(totals.rideCount)} />
+        <Row wrap style={styles.figures}>
+          <Metric size="figure" label={t('social.rideCount')} value={format.number(totals.rideCount)} />
           <Metric
-            grow
             size="figure"
             label={t('social.movingHours')}
             value={format.number(totals.movingSec / 3600, 1)}
           />
-        </Row>
-        <Row style={styles.pair}>
-          <Metric grow size="figure" label={t('streak.current')} value={format.number(streak.current)} />
-          <Metric grow size="figure" label={t('streak.best')} value={format.number(streak.best)} />
+          <Metric size="figure" label={t('streak.current')} value={format.number(streak.current)} />
+          <Metric size="figure" label={t('streak.best')} value={format.number(streak.best)} />
         </Row>
       </Card>
     </Tone>
@@ -32,5 +29,5 @@ export function ProfileFigures({ totals, streak }) {
 
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 20, borderRadius: radii.sheet },
-  pair: { alignItems: 'flex-end' },
+  figures: { justifyContent: 'space-between' },
 });

@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Row, Stack, Tag, Text, Touchable } from '../../components/index.js';
 import { nameOf } from '../../components/social/RiderRow.js';
+import { ringLabel } from '../../components/stories/ringText.js';
+import { RING_SIZE, StoryRing } from '../../components/stories/StoryRing.js';
+import { useStoryRings } from '../../data/hooks/useStoryRings.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { radii, tones } from '../../theme/index.js';
 
@@ -26,13 +29,28 @@ function Count({ id, list, count }) {
   );
 }
 
+/** The rider's initials. While they have Stories, it wears their ring and plays them. */
+function Portrait({ person: { id, displayName } }) {
+  const navigation = useNavigation();
+  const ring = useStoryRings().rings.find(({ userId }) => userId === id);
+  if (!ring) return <Avatar id={id} name={displayName} size={RING_SIZE} />;
+  return (
+    <Touchable
+      label={ringLabel(ring)}
+      onPress={() => navigation.push('StoryViewer', { userId: id, isAlone: true })}
+    >
+      <StoryRing ring={ring} />
+    </Touchable>
+  );
+}
+
 export function ProfileHeader({ person }) {
   const { t } = useTranslation();
   const { id } = person;
   return (
     <>
       <Row gap={16}>
-        <Avatar id={id} name={person.displayName} size={80} />
+        <Portrait person={person} />
         <Stack gap={4} grow>
           <Text variant="figure" role="heading">
             {nameOf(person)}

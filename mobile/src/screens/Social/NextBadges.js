@@ -3,22 +3,17 @@ import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badges/Badge.js';
 import { badgeName, badgeTask } from '../../components/badges/badgeText.js';
+import { nearestBadges, shareOf } from '../../components/badges/nearestBadges.js';
 import { Card, ListRow, ProgressBar, Row, Stack, Text } from '../../components/index.js';
 import { useAchievements } from '../../data/hooks/useAchievements.js';
-
-const shareOf = (badge) => badge.progress / badge.target;
 
 /** The count of badges earned, and the one nearest to being earned. */
 export function NextBadges() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { badges } = useAchievements();
-  const locked = badges.filter((badge) => !badge.earnedAt);
-  const next = locked.reduce(
-    (nearest, badge) => (shareOf(badge) > shareOf(nearest) ? badge : nearest),
-    locked[0],
-  );
-  const tally = { earned: badges.length - locked.length, total: badges.length };
+  const [next] = nearestBadges(badges);
+  const tally = { earned: badges.filter((badge) => badge.earnedAt).length, total: badges.length };
 
   return (
     <Card>

@@ -1,4 +1,6 @@
-import { regionOf, TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
+import { localDate } from '@cyclist-safety/shared/calc/localTime';
+import { regionOf, zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
+import { MINUTE_MS } from '@cyclist-safety/shared/constants/time';
 import { contract } from '@cyclist-safety/shared/contract';
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,8 +10,27 @@ import { Card, ListRow, Metric, Row, Text } from '../../components/index.js';
 import { useApiList, useApiQuery } from '../../data/hooks/useApi.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { useNow } from '../../hooks/useNow.js';
 import { radii } from '../../theme/index.js';
 import { Tone } from '../../theme/Tone.js';
+
+function Deadline({ rideBy, zone }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isLastDay = rideBy === localDate(useNow(MINUTE_MS), zone);
+  if (isLastDay) {
+    return (
+      <Text variant="smallStrong" color="warning">
+        {t('streak.rideToday')}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="small" color="muted">
+      {rideBy ? t('streak.rideBy', { day: format.weekday(rideBy, zone) }) : t('streak.rule')}
+    </Text>
+  );
+}
 
 export function StreakCard() {
   const { t } = useTranslation();
@@ -29,11 +50,7 @@ export function StreakCard() {
           <Metric grow label={t('streak.best')} value={figure(streak?.best)} />
           <Metric grow label={t('streak.rank')} value={figure(rank)} />
         </Row>
-        <Text variant="small" color="muted">
-          {streak?.rideBy
-            ? t('streak.rideBy', { date: format.longDate(streak.rideBy, TIME_ZONES.WIB) })
-            : t('streak.rule')}
-        </Text>
+        <Deadline rideBy={streak?.rideBy} zone={zoneOfRegion(region?.code)} />
         <ListRow
           icon={Trophy}
           title={t('leaderboard.title')}

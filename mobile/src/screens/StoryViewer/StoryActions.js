@@ -1,6 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Eye from 'lucide-react-native/icons/eye';
-import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,8 +8,8 @@ import { ask, Button, IconButton, Row, Tag } from '../../components/index.js';
 import { useRider } from '../../data/hooks/useRider.js';
 import { selectIsConnected } from '../../store/connection.js';
 
-/** The row under a Story: viewers and deleting for its author, and reporting for everyone else. */
-export function StoryActions({ story, isOwn, onOpen }) {
+/** The row under the rider's own Story: its viewers, and deleting it. */
+export function StoryActions({ story, onOpenViewers }) {
   const { t } = useTranslation();
   const { stories } = useRider();
   const isConnected = useSelector(selectIsConnected);
@@ -25,19 +24,6 @@ export function StoryActions({ story, isOwn, onOpen }) {
     if (await ask(question)) await stories.remove(story.id);
   }
 
-  if (!isOwn) {
-    return (
-      <Row style={[styles.row, styles.toEnd]}>
-        <Button
-          small
-          variant="secondary"
-          icon={Flag}
-          label={t('reports.action')}
-          onPress={() => onOpen('report')}
-        />
-      </Row>
-    );
-  }
   return (
     <Row style={styles.row}>
       {story.isPending ? (
@@ -53,7 +39,7 @@ export function StoryActions({ story, isOwn, onOpen }) {
           variant="secondary"
           icon={Eye}
           label={t('stories.seenBy', { count: story.viewCount })}
-          onPress={() => onOpen('viewers')}
+          onPress={onOpenViewers}
           style={styles.status}
         />
       )}
@@ -64,6 +50,5 @@ export function StoryActions({ story, isOwn, onOpen }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', minHeight: 68, paddingHorizontal: 12, paddingVertical: 10 },
-  toEnd: { justifyContent: 'flex-end' },
   status: { alignSelf: 'center', flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
@@ -11,11 +12,11 @@ import { useAge } from './useAge.js';
 
 const Control = ({ icon: Icon, ...props }) => (
   <Touchable style={styles.control} {...props}>
-    <Icon color={colors.white} size={24} />
+    <Icon color={colors.white} size={22} />
   </Touchable>
 );
 
-export function StoryHeader({ story, name, isPaused, onTogglePause }) {
+export function StoryHeader({ story, name, isPaused, onTogglePause, onReport }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ageOf = useAge();
@@ -36,6 +37,7 @@ export function StoryHeader({ story, name, isPaused, onTogglePause }) {
           </Text>
         </Stack>
       </Touchable>
+      {onReport && <Control icon={Flag} label={t('reports.action')} onPress={onReport} />}
       <Control
         icon={isPaused ? Play : Pause}
         label={isPaused ? t('stories.play') : t('stories.pause')}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Stack, Touchable } from '../../components/index.js';
 import { ReportSheet } from '../../components/reports/ReportSheet.js';
+import { CoveredHeightContext } from '../../components/screen/useScrollProps.js';
 import { nameOf } from '../../components/social/RiderRow.js';
 import { StoryPicture } from '../../components/stories/StoryPicture.js';
 import { isRefusal } from '../../data/client.js';
@@ -49,6 +50,7 @@ export function StoryStage({ playlist }) {
   const { story, ring } = place;
   const name = nameOf(story);
   const maxHeight = Math.min(useWindowDimensions().width, MAX_WIDTH) * TALLEST_FRAME;
+  const paddingBottom = useContext(CoveredHeightContext);
 
   const [isPaused, setIsPaused] = useState(false);
   useEffect(() => void isScreenReaderOn().then((isOn) => isOn && setIsPaused(true)), []);
@@ -75,7 +77,7 @@ export function StoryStage({ playlist }) {
   }
 
   return (
-    <Animated.View style={[styles.column, touch.dragStyle]}>
+    <Animated.View style={[styles.column, { paddingBottom }, touch.dragStyle]}>
       <View style={[styles.frame, { maxHeight }]}>
         {/* These lie under the picture, where only screen readers and keyboards reach them. */}
         <Touchable
@@ -102,6 +104,7 @@ export function StoryStage({ playlist }) {
               name={name}
               isPaused={isPaused}
               onTogglePause={() => setIsPaused(!isPaused)}
+              onReport={ring.isOwn ? undefined : () => open('report')}
             />
           </Stack>
           <StoryCaption
@@ -111,7 +114,7 @@ export function StoryStage({ playlist }) {
           />
         </View>
       </View>
-      <StoryActions story={story} isOwn={ring.isOwn} onOpen={open} />
+      {ring.isOwn && <StoryActions story={story} onOpenViewers={() => open('viewers')} />}
       {panel === 'viewers' && <ViewersSheet story={story} onOpenProfile={openProfile} onClose={closePanel} />}
       {panel === 'report' && <ReportSheet subject={{ storyId: story.id }} onClose={closePanel} />}
     </Animated.View>

@@ -1,21 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../components/badges/Badge.js';
-import { BadgeSheet } from '../../components/badges/BadgeSheet.js';
-import { badgeName } from '../../components/badges/badgeText.js';
-import { Card, Row, Text, Touchable } from '../../components/index.js';
-import { toBadges } from '../../data/hooks/useAchievements.js';
+import { Card, Row, Text, Touchable } from '../index.js';
+import { Badge } from './Badge.js';
+import { BadgeSheet } from './BadgeSheet.js';
+import { badgeName } from './badgeText.js';
 
-export function EarnedBadges({ achievements, children }) {
+const BEST_FIRST = ['gold', 'onyx', 'silver'];
+
+/** Earned badges, the rarest first. Each opens up close. */
+export function BadgeShelf({ title, badges, children }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState(null);
-  const badges = toBadges(achievements);
+  const inOrder = BEST_FIRST.flatMap((tier) => badges.filter((badge) => badge.tier === tier));
   return (
-    <Card title={t('achievements.title')}>
+    <Card title={title}>
       {badges.length === 0 && <Text color="muted">{t('achievements.none')}</Text>}
       <Row gap={0} wrap style={styles.shelf}>
-        {badges.map((badge) => (
+        {inOrder.map((badge) => (
           <Touchable
             key={badge.code}
             label={badgeName(badge)}

@@ -1,3 +1,0 @@
-export const id = {};
-
-export const en = {};
