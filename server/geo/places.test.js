@@ -89,6 +89,13 @@ describe('search', () => {
     ['yogjakarta', '31', 'Kota Yogyakarta'],
     ['balikpappan', '31', 'Kota Balikpapan'],
     ['Ubúd, Bali, Indonesia', '31', 'Ubud'],
+    ['gn kidul', '31', 'Kabupaten Gunungkidul'],
+    ['Tj. Priok', '31', 'Tanjung Priok'],
+    ['Ps. Minggu', '31', 'Pasar Minggu'],
+    ['pd labu', '31', 'Pondok Labu'],
+    ['Jalan Raya Ubud 8, Ubud, Gianyar', '31', 'Ubud'],
+    ['Jl. Cikini Raya No.73, RT.8/RW.2, Cikini, Kec. Menteng, DKI Jakarta 10330', '51', 'Cikini'],
+    ['Jalan Cagak, Subang', '31', 'Jalancagak'],
   ])('"%s" from region %s finds %s first', (typed, regionCode, name) => {
     expect(searchPlaces(typed, regionCode)[0].name).toBe(name);
   });

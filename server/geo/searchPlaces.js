@@ -41,6 +41,9 @@ const KIND_WORDS = new Map(
 );
 const IDLE_WORDS = new Set(['administrasi', 'adm', 'indonesia']);
 
+// A street, a house, a neighbourhood's number and a postcode, none of which the table has.
+const FINER_THAN_VILLAGE = /\b(jl|jln|jalan|gg|gang|no|rt|rw)(?![a-z])[^,]*,|\b\d{5}\b/gi;
+
 const COMPASS_POINT = / (Barat|Timur|Utara|Selatan|Tengah|Pusat|Tenggara|Barat Daya)$/;
 
 // An island or town such as Lombok or Cikarang has no entry of its own, only parts such as "Lombok Barat".
@@ -92,26 +95,32 @@ function scoreReading({ kindAsked, text, surroundings }, way, regionCode, scores
 
 function describe(place) {
   if (place < areas.length) {
-    const { parent, ...area } = areas[place];
-    return {
-      ...area,
-      within: lineageOf(parent)
-        .map(({ name }) => name)
-        .join(', '),
-    };
+    const { kind, name, parent, regionCode, lat, lng } = areas[place];
+    const within = lineageOf(parent)
+      .map((area) => area.name)
+      .join(', ');
+    return { kind, name, within, regionCode, lat, lng };
   }
-  const { village, district, regency, ...position } = villageAt(placeTable, place - areas.length);
-  return { ...position, kind: 'village', name: village, within: `${district}, ${regency}` };
+  const { village, district, regency, regionCode, lat, lng } = villageAt(placeTable, place - areas.length);
+  return { kind: 'village', name: village, within: `${district}, ${regency}`, regionCode, lat, lng };
 }
 
-/** The places that best answer what someone typed, those in `regionCode` sooner. */
-export function searchPlaces(typed, regionCode) {
+function scorePlaces(typed, regionCode) {
   const words = wordsOf(typed).filter((word) => !IDLE_WORDS.has(word));
   const scores = new Map();
   const readings = [...readingsOf(words.slice(0, MOST_WORDS))];
   for (const reading of readings) scoreReading(reading, AS_TYPED, regionCode, scores);
   if (![...scores.values()].some((score) => score >= BEYOND_DOUBT))
     for (const reading of readings) scoreReading(reading, WITH_TYPO, regionCode, scores);
+  return scores;
+}
+
+/** The places that best answer what someone typed, those in `regionCode` sooner. */
+export function searchPlaces(typed, regionCode) {
+  let scores = scorePlaces(typed, regionCode);
+  // Tried second, because some villages are called "Jalan" too.
+  const area = typed.replace(FINER_THAN_VILLAGE, '');
+  if (scores.size === 0 && area !== typed) scores = scorePlaces(area, regionCode);
   return [...scores]
     .sort((a, b) => b[1] - a[1] || a[0] - b[0])
     .slice(0, MOST_RESULTS)

@@ -76,7 +76,7 @@ export function PlaceSearch({ onPick, onOpenReports, children }) {
           label={t('map.search')}
           value={typed}
           onChangeText={setTyped}
-          maxLength={100}
+          maxLength={200}
           autoCorrect={false}
           returnKeyType="search"
           style={styles.fill}

@@ -1,11 +1,22 @@
 const OLD_SPELLINGS = { oe: 'u', dj: 'j', tj: 'c' };
+const ABBREVIATIONS = {
+  gn: 'gunung',
+  kmp: 'kampung',
+  kp: 'kampung',
+  pd: 'pondok',
+  ps: 'pasar',
+  tg: 'tanjung',
+  tj: 'tanjung',
+};
+const ABBREVIATED = new RegExp(`\\b(${Object.keys(ABBREVIATIONS).join('|')})\\b`, 'g');
 
-/** The words of a name, without case, accents, punctuation or the spelling of before 1972. */
+/** The words of a name, without case, accents, punctuation, abbreviations or the spelling of before 1972. */
 export const wordsOf = (name) =>
   name
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’`]/g, '')
+    .replace(ABBREVIATED, (short) => ABBREVIATIONS[short])
     .replace(/oe|dj|tj/g, (old) => OLD_SPELLINGS[old])
     .replace(/\bkep\./g, 'kepulauan ')
     .match(/[a-z0-9]+/g) ?? [];
@@ -17,7 +28,7 @@ const EVERYDAY_NAMES = {
   'Sumatera Selatan': ['Sumsel', 'Sumatra Selatan', 'South Sumatra'],
   'Kepulauan Bangka Belitung': ['Babel', 'Bangka Belitung'],
   'Kepulauan Riau': ['Kepri', 'Riau Islands'],
-  'DKI Jakarta': ['Jakarta', 'Jkt', 'DKI', 'Daerah Khusus Jakarta'],
+  'DKI Jakarta': ['Jakarta', 'Jkt', 'DKI', 'Daerah Khusus Jakarta', 'Daerah Khusus Ibukota Jakarta'],
   'Jawa Barat': ['Jabar', 'West Java'],
   'Jawa Tengah': ['Jateng', 'Central Java'],
   'DI Yogyakarta': ['Yogyakarta', 'Jogja', 'Jogjakarta', 'DIY', 'Daerah Istimewa Yogyakarta'],

@@ -24,54 +24,63 @@ export function packSearchIndex(areas, places) {
   return { areas, letters, starts: starts.map(startRows.pack).join('') };
 }
 
-function firstNotBefore({ letters, starts }, text, [low, high]) {
+// A branch is `{low, high, depth}`: the rows from `low` up to `high`, which share their first `depth` letters.
+const trunkOf = ({ starts }) => ({ low: 0, high: startRows.count(starts), depth: 0 });
+
+/** 0 if the letters from `at` begin with `text`, and below 0 if they sort before it. */
+function compare(letters, at, text) {
+  for (let i = 0; i < text.length; i++) {
+    const difference = letters.charCodeAt(at + i) - text.charCodeAt(i);
+    if (difference !== 0) return difference;
+  }
+  return 0;
+}
+
+/** The first row of a branch whose further letters compare with `text` as `least` or more. */
+function firstRow({ letters, starts }, { low, high, depth }, text, least) {
   while (low < high) {
     const middle = (low + high) >> 1;
-    const at = startRows.at(starts, middle);
-    let same = 0;
-    while (same < text.length && letters.charCodeAt(at + same) === text.charCodeAt(same)) same++;
-    if (same < text.length && letters.charCodeAt(at + same) < text.charCodeAt(same)) low = middle + 1;
+    if (compare(letters, startRows.at(starts, middle) + depth, text) < least) low = middle + 1;
     else high = middle;
   }
   return low;
 }
 
-function rangeOf(index, text, within = [0, startRows.count(index.starts)]) {
-  const low = firstNotBefore(index, text, within);
-  const isFound = low < within[1] && index.letters.startsWith(text, startRows.at(index.starts, low));
-  return [low, isFound ? firstNotBefore(index, `${text}~`, [low, within[1]]) : low];
-}
-
-/** Calls `visit({place, area, startsName, endsName})` for each name that has `text` from the start of a word. */
-export function forEachMatch(index, text, visit, within) {
+/**
+ * Calls `visit({place, area, startsName, endsName})` for each name that has `text` from the start of a word, or
+ * after the shared letters of `branch`.
+ */
+export function forEachMatch(index, text, visit, branch = trunkOf(index)) {
   const { letters, starts } = index;
-  const [low, high] = rangeOf(index, text, within);
-  for (let row = low; row < high; row++) {
+  for (let row = firstRow(index, branch, text, 0); row < branch.high; row++) {
     const at = startRows.at(starts, row);
+    if (compare(letters, at + branch.depth, text) !== 0) return;
     visit({
       place: startRows.place(starts, row),
       area: startRows.area(starts, row),
       startsName: letters[at - 1] === END,
-      endsName: letters[at + text.length] === END,
+      endsName: letters[at + branch.depth + text.length] === END,
     });
   }
 }
 
 /** The same for each text that is one letter added, dropped, changed or swapped away from `text`. */
-export function forEachNearMatch(index, text, visit) {
-  let within;
-  for (let slip = 0; slip < text.length; slip++) {
-    const [head, typed, rest] = [text.slice(0, slip), text[slip], text.slice(slip + 1)];
-    within = rangeOf(index, head, within);
-    forEachMatch(index, head + rest, visit, within);
-    // Only the letters that follow `head` in some name are worth trying.
-    for (let row = within[0]; row < within[1];) {
-      const letter = index.letters[startRows.at(index.starts, row) + slip];
-      const branch = [row, (row = firstNotBefore(index, `${head}${letter}~`, [row, within[1]]))];
-      if (letter === END || letter === typed) continue;
-      forEachMatch(index, head + letter + rest, visit, branch);
-      forEachMatch(index, head + letter + typed + rest, visit, branch);
-      if (letter === rest[0]) forEachMatch(index, head + letter + typed + rest.slice(1), visit, branch);
+export function forEachNearMatch(index, text, visit, branch = trunkOf(index)) {
+  if (text === '') return;
+  const { high, depth } = branch;
+  const typed = text[0];
+  const rest = text.slice(1);
+  forEachMatch(index, rest, visit, branch);
+  // Only the letters that come next in some name are worth trying.
+  for (let { low } = branch; low < high;) {
+    const letter = index.letters[startRows.at(index.starts, low) + depth];
+    const twig = { low, high: firstRow(index, { low, high, depth }, letter, 1), depth: depth + 1 };
+    low = twig.high;
+    if (letter === typed) forEachNearMatch(index, rest, visit, twig);
+    else if (letter !== END) {
+      forEachMatch(index, rest, visit, twig);
+      forEachMatch(index, text, visit, twig);
+      if (letter === rest[0]) forEachMatch(index, typed + rest.slice(1), visit, twig);
     }
   }
 }
