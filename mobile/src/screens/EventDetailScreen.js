@@ -4,10 +4,10 @@ import { Briefing } from '../components/briefing/Briefing.js';
 import { Button, QueryState, Screen } from '../components/index.js';
 import { hasData } from '../components/QueryState.js';
 import { useEvent } from '../data/hooks/useEvent.js';
+import { useUser } from '../data/hooks/useUser.js';
 import { EventFacts } from './EventDetail/EventFacts.js';
 import { MainAction } from './EventDetail/MainAction.js';
 import { Withdrawal } from './EventDetail/Withdrawal.js';
-import { useUser } from '../data/hooks/useUser.js';
 
 export function EventDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -19,6 +19,17 @@ export function EventDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={t('events.detail')}
+      actions={
+        status === 'approved' && (
+          <Button
+            small
+            variant="secondary"
+            icon={QrCode}
+            label={t('poster.open')}
+            onPress={() => navigation.navigate('EventPoster', { id: route.params.id })}
+          />
+        )
+      }
       onRefresh={query.refetch}
       footer={hasAction && <MainAction event={query.data} />}
     >
@@ -26,15 +37,6 @@ export function EventDetailScreen({ navigation, route }) {
         {(event) => (
           <>
             <EventFacts event={event} />
-            {status === 'approved' && (
-              <Button
-                small
-                variant="secondary"
-                icon={QrCode}
-                label={t('poster.open')}
-                onPress={() => navigation.navigate('EventPoster', { id: event.id })}
-              />
-            )}
             <Briefing event={event} />
             <Withdrawal event={event} />
           </>

@@ -37,11 +37,23 @@ export function PlannerScreen() {
   });
 
   if (loop) return <PlannedLoop loop={loop} onAnother={planAnother} onBack={() => setLoop(null)} />;
+  const footer = (
+    <>
+      <Notice kind="danger" message={form.failure}>
+        {form.failureCode === 'start_not_allowed' && Platform.OS !== 'web' && (
+          <Button
+            small
+            variant="solid"
+            label={t('record.openSettings')}
+            onPress={rider.device.location.openSettings}
+          />
+        )}
+      </Notice>
+      <Button label={t('planner.find')} busy={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
   return (
-    <Screen
-      title={t('planner.title')}
-      footer={<Button label={t('planner.find')} busy={form.isSubmitting} onPress={form.submit} />}
-    >
+    <Screen title={t('planner.title')} footer={footer}>
       <Text color="muted">{t('planner.intro')}</Text>
       <Field
         label={t('planner.distance')}
@@ -58,16 +70,6 @@ export function PlannerScreen() {
         value={form.values.distanceKm}
         onChange={(value) => form.set('distanceKm', value)}
       />
-      <Notice kind="danger" message={form.failure}>
-        {form.failureCode === 'start_not_allowed' && Platform.OS !== 'web' && (
-          <Button
-            small
-            variant="solid"
-            label={t('record.openSettings')}
-            onPress={rider.device.location.openSettings}
-          />
-        )}
-      </Notice>
     </Screen>
   );
 }

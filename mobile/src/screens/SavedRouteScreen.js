@@ -1,7 +1,6 @@
-import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryState, Screen, Text } from '../components/index.js';
+import { Button, Notice, QueryState, Screen } from '../components/index.js';
 import { hasData } from '../components/QueryState.js';
 import { WarningList } from '../components/rides/WarningList.js';
 import { useSavedRoute } from '../data/hooks/useRoutes.js';
@@ -35,9 +34,6 @@ export function SavedRouteScreen({ route: { params } }) {
               <Notice kind="warning" message={t('routes.unchecked')} />
             )}
             <Actions route={route} />
-            <Text variant="caption" color="muted">
-              {ROAD_DATA_CREDIT}
-            </Text>
           </>
         )}
       </QueryState>

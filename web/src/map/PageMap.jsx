@@ -34,7 +34,8 @@ export function PageMap({ label, fit, center, spanM, lines = NONE, areas = NONE,
   const [hasTiles, setHasTiles] = useState(false);
   const moves = useMemo(() => movesFor(setStored, size), [size]);
   const overlays = useMemo(() => ({ lines, areas, pins }), [lines, areas, pins]);
-  const view = followRequest(stored, { size, center, spanM, bounds: useMemo(() => boundsOf(fit), [fit]) });
+  const bounds = useMemo(() => boundsOf(fit), [fit]);
+  const view = followRequest(stored, { size, center, spanM, bounds, hasButtons: true });
   if (view !== stored) setStored(view);
   const { camera } = view;
   const scale = camera && scaleBarOf(camera);

@@ -1,5 +1,4 @@
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
-import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeNote, formatKm } from '../../i18n/describeNote.js';
@@ -62,9 +61,6 @@ export function Briefing({ event }) {
         <WaypointList {...route} />
         <Text variant="small" color="muted">
           {t('briefing.pace', { pace: Math.round(plan.paceKmh), stop: plan.stopMin })}
-        </Text>
-        <Text variant="caption" color="muted">
-          {ROAD_DATA_CREDIT}
         </Text>
       </Card>
       <Card title={t('briefing.etiquette')}>{rowsOf(etiquette.map(worded))}</Card>

@@ -47,6 +47,10 @@ export function DistanceStrip({ waypoints, darkSpells, onSelect }) {
   const percent = (km) => `${(100 * km) / lengthKm}%`;
   const sectionOf = ({ atKm }) => Math.min(SECTION_COUNT - 1, Math.floor((atKm / lengthKm) * SECTION_COUNT));
   const edgeKm = (index) => (lengthKm * index) / SECTION_COUNT;
+  const legend = [
+    between.some(({ kind }) => kind === 'hazard') && t('briefing.legend.counts'),
+    darkSpells.length > 0 && t('briefing.legend.dark'),
+  ].filter(Boolean);
 
   return (
     <View style={styles.strip}>
@@ -88,6 +92,11 @@ export function DistanceStrip({ waypoints, darkSpells, onSelect }) {
           </Text>
         ))}
       </Row>
+      {legend.length > 0 && (
+        <Text aria-hidden variant="caption" color="muted" style={styles.legend}>
+          {legend.join(' ')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -114,5 +123,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: tones.light.tile,
   },
+  legend: { marginTop: 4 },
   scale: { justifyContent: 'space-between' },
 });

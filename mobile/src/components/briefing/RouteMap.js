@@ -39,6 +39,7 @@ export function RouteMap({ points, waypoints, selected, onSelect }) {
   return (
     <MapView
       withStreets
+      showsRoute
       label={t('briefing.map')}
       {...view}
       {...overlays}

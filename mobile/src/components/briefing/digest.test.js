@@ -5,6 +5,7 @@ import { TIME_ZONES } from '@cyclist-safety/shared/constants/regions';
 import { expect, test } from 'vitest';
 import { describeNote, listKms } from '../../i18n/describeNote.js';
 import { densestStretch, withFewHazards } from './digest.js';
+import { summariseHazards } from './hazardSummary.js';
 
 const hazard = (atKm, more) => ({
   kind: 'hazard',
@@ -37,6 +38,14 @@ test('a shortened list keeps checkpoints, the gravest hazards and every new one,
     hazard(5, { severity: 'danger' }),
   ];
   expect(withFewHazards(waypoints, 1).map(({ atKm }) => atKm)).toEqual([2, 3, 5]);
+});
+
+test('the count of hazards is marked new only when all of them are', () => {
+  const fresh = hazard(2, { isNew: true });
+  expect([[fresh], [hazard(1), fresh]].map((hazards) => summariseHazards(hazards).isNew)).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('kilometres are listed as a phrase, so that decimal commas cannot run together', () => {

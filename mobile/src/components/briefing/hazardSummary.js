@@ -27,7 +27,7 @@ export function summariseHazards(hazards) {
   return {
     code: 'hazard',
     severity: byImportance(hazards)[0].severity,
-    isNew: hazards.some(({ isNew }) => isNew),
+    isNew: hazards.every(({ isNew }) => isNew),
     title: i18n.t('briefing.hazards', { count: hazards.length }),
     body: `${counts.join(', ')}. ${where}`,
   };

@@ -26,8 +26,14 @@ export function ScaleBar({ camera, size }) {
   );
 }
 
-export const StreetCredit = () => (
-  <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} style={styles.credit}>
+// Yandex keeps the bottom of its map for its own logo and terms.
+export const StreetCredit = ({ isOverTiles }) => (
+  <Text
+    variant="caption"
+    color="muted"
+    maxFontSizeMultiplier={1.2}
+    style={[styles.credit, isOverTiles ? styles.topLeft : styles.bottomRight]}
+  >
     {ROAD_DATA_CREDIT}
   </Text>
 );
@@ -45,6 +51,8 @@ export const ZoomButtons = memo(function ZoomButtons({ onZoom }) {
 const styles = StyleSheet.create({
   scale: { position: 'absolute', left: 16, bottom: 10, pointerEvents: 'none' },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
-  credit: { position: 'absolute', right: 10, bottom: 0, fontSize: 10, pointerEvents: 'none' },
+  credit: { position: 'absolute', fontSize: 10, pointerEvents: 'none' },
+  topLeft: { top: 2, left: 14 },
+  bottomRight: { right: 10, bottom: 0 },
   zoom: { position: 'absolute', top: 12, right: 12 },
 });

@@ -22,7 +22,8 @@ const NONE = [];
  *
  * A tap on an overlay calls `onSelect(id)`, and any other `onPress(point)`. Given both, only pins are selected.
  * `onViewChange([west, south, east, north])` follows each move. Children lie over the map.
- * `withStreets` draws the server's roads for as long as Yandex shows no tiles.
+ * `withStreets` draws the server's roads for as long as Yandex shows no tiles. `showsRoute` keeps their credit
+ * after that too, for a line that was planned on them.
  */
 export function MapView({
   dark,
@@ -30,6 +31,7 @@ export function MapView({
   label,
   interactive,
   withStreets,
+  showsRoute,
   fit,
   center,
   spanM,
@@ -43,7 +45,7 @@ export function MapView({
 }) {
   const { t } = useTranslation();
   const [size, setSize] = useState(null);
-  const view = useCamera({ size, fit, center, spanM, viewKey, onViewChange });
+  const view = useCamera({ size, fit, center, spanM, viewKey, onViewChange, hasButtons: interactive });
   const overlays = useMemo(() => ({ lines, areas, pins }), [lines, areas, pins]);
   const base = MAP_BASES[dark ? 'dark' : 'light'];
   const scene = { view, size, overlays, interactive, listeners };
@@ -62,7 +64,7 @@ export function MapView({
           <>
             {yandexKey && <YandexLayer {...{ yandexKey, dark, hasTiles }} {...scene} onTiles={setHasTiles} />}
             {!hasTiles && <PlainMap {...{ base, withStreets }} {...scene} />}
-            {!hasTiles && withStreets && <StreetCredit />}
+            {(showsRoute || (withStreets && !hasTiles)) && <StreetCredit isOverTiles={hasTiles} />}
             <ScaleBar camera={view.camera} size={size} />
             {interactive && <ZoomButtons onZoom={view.zoom} />}
           </>

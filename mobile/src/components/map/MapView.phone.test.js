@@ -83,3 +83,9 @@ test('MapKit gets every overlay, and takes over once it has loaded tiles', async
   expect(listeners.onLongPress.mock.calls).toEqual([[{ lat: point.lat, lng: point.lon }]]);
   expect(native('PolylineView').points).toBe(line.points);
 });
+
+test("a planned route keeps its roads' credit over MapKit's tiles", async () => {
+  await showMap('key', { showsRoute: true });
+  emit('onMapLoaded', {});
+  expect(screen.getAllByText(/OpenStreetMap/)).toHaveLength(1);
+});

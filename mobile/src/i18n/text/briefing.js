@@ -11,6 +11,7 @@ export const id = {
     densest: 'Terpadat di km\u00a0{{fromKm}} sampai {{toKm}}: {{count}} titik.',
     pace: 'Waktu diperkirakan dengan kecepatan {{pace}} km/j dan istirahat {{stop}} menit di tiap pos.',
     section: 'Km {{fromKm}} sampai {{toKm}}: {{hazards}} bahaya, {{stops}} pos',
+    legend: { counts: 'Angka di atas garis: jumlah bahaya.', dark: 'Garis hitam: saat gelap.' },
     map: 'Peta rute',
     km: 'km\u00a0{{km}}',
     darkKm: 'km\u00a0{{km}} saat gelap',
@@ -128,6 +129,10 @@ export const en = {
     densest: '{{count}} of them lie between km\u00a0{{fromKm}} and {{toKm}}.',
     pace: 'Times assume {{pace}} km/h and {{stop}} minutes at each checkpoint.',
     section: 'Km {{fromKm}} to {{toKm}}. Hazards: {{hazards}}. Checkpoints: {{stops}}',
+    legend: {
+      counts: 'Numbers above the line count hazards.',
+      dark: 'The black part is ridden in the dark.',
+    },
     map: 'Map of the route',
     km: 'km\u00a0{{km}}',
     darkKm: 'km\u00a0{{km}} in the dark',

@@ -21,7 +21,8 @@ export const id = {
   error: {
     start_not_allowed: 'Rute dimulai dari posisi Anda. Izinkan lokasi akurat, lalu coba lagi.',
     start_not_found: 'Posisi Anda belum ditemukan. Nyalakan lokasi, cari tempat terbuka, lalu coba lagi.',
-    no_roads: 'Server belum punya data jalan di sekitar titik ini.',
+    no_roads:
+      'Server belum punya data jalan di sekitar sini. Anda tetap bisa merekam gowes dan menyimpannya sebagai rute.',
     no_route: 'Tidak ada jalan untuk sepeda yang menghubungkan titik-titik ini.',
     no_loop: 'Jalan di sini tidak membentuk rute putar sejauh itu. Coba jarak lain.',
     too_far: 'Titik-titik ini terlalu berjauhan untuk direncanakan sekaligus.',
@@ -51,7 +52,8 @@ export const en = {
   error: {
     start_not_allowed: 'A loop starts from your position. Allow precise location, then try again.',
     start_not_found: 'Your position was not found. Switch location on, move into the open, then try again.',
-    no_roads: 'The server has no road data around this point yet.',
+    no_roads:
+      'The server has no road data around here yet. You can still record a ride and save it as a route.',
     no_route: 'No roads open to bicycles join these points.',
     no_loop: 'The roads here make no loop of that length. Try another distance.',
     too_far: 'These points are too far apart to plan at once.',

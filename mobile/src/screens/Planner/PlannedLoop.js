@@ -1,13 +1,12 @@
 import { haversineM } from '@cyclist-safety/shared/calc/geo';
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
-import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { hazardOverlays } from '@cyclist-safety/shared/map/hazardOverlays';
 import { useIsFocused } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Metric, Notice, Row, Screen, Text, toast } from '../../components/index.js';
+import { Button, Metric, Notice, Row, Screen, toast } from '../../components/index.js';
 import { MapView } from '../../components/map/MapView.js';
 import { WarningList } from '../../components/rides/WarningList.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
@@ -49,7 +48,7 @@ export function PlannedLoop({ loop, onAnother, onBack }) {
           onPress={() => onAnother().catch((error) => toast(describeError(error)))}
         />
       </Row>
-      <MapView interactive withStreets label={t('routes.map')} style={styles.map} {...overlays} />
+      <MapView interactive withStreets showsRoute label={t('routes.map')} style={styles.map} {...overlays} />
       <WarningList warnings={loop.warnings} />
       {approachM > NOTABLE_APPROACH_M && (
         <Notice message={t('planner.startsAway', { distance: format.distance(approachM) })} />
@@ -57,9 +56,6 @@ export function PlannedLoop({ loop, onAnother, onBack }) {
       {loop.repeatedM > loop.lengthM * NOTABLE_REPEATED_SHARE && (
         <Notice message={t('planner.repeats', { distance: format.distance(loop.repeatedM) })} />
       )}
-      <Text variant="caption" color="muted">
-        {ROAD_DATA_CREDIT}
-      </Text>
     </Screen>
   );
 }

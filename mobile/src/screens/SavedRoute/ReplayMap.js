@@ -46,6 +46,7 @@ export function ReplayMap({ points, warnings }) {
       <MapView
         interactive
         withStreets
+        showsRoute
         label={t('routes.map')}
         fit={points}
         style={FRAME}

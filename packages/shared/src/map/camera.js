@@ -9,6 +9,8 @@ const LARGEST_SCALE = TILE_PX * 2 ** 20;
 const EQUATOR_M = 360 * METRES_PER_DEGREE;
 const MERCATOR_LIMIT_DEGREES = 85;
 const FIT_PADDING_PX = 40;
+// With the padding, this clears the column of buttons on the right.
+const BUTTONS_PADDING_PX = 32;
 const TIGHTEST_FIT_M = 300;
 const USUAL_SPAN_M = 1500;
 const INDONESIA = [95, -11, 141, 6];
@@ -68,17 +70,18 @@ export const wheelFactor = ({ deltaY, deltaMode, ctrlKey }) =>
   2 ** clamp(-deltaY / (deltaMode ? 6 : ctrlKey ? 60 : 240), -1, 1);
 
 /** The camera that shows `spanM` across the shorter side around `center`, else all of `bounds`, else Indonesia. */
-export function frameView({ width, height }, { bounds, center, spanM = USUAL_SPAN_M }) {
+export function frameView({ width, height }, { bounds, center, spanM = USUAL_SPAN_M, hasButtons }) {
   const shorter = Math.min(width, height);
   const [west, south, east, north] = center ? boundsOf([center]) : (bounds ?? INDONESIA);
   const middle = { x: (worldX(west) + worldX(east)) / 2, y: (worldY(south) + worldY(north)) / 2 };
   const padding = 2 * Math.min(FIT_PADDING_PX, shorter / 6);
+  const buttonsPx = hasButtons && !center ? BUTTONS_PADDING_PX : 0;
   const scale = Math.min(
     (shorter * worldWidthM(middle)) / (center ? spanM : TIGHTEST_FIT_M),
-    (width - padding) / (worldX(east) - worldX(west)),
+    (width - padding - buttonsPx) / (worldX(east) - worldX(west)),
     (height - padding) / (worldY(south) - worldY(north)),
   );
-  return { ...middle, scale: clamp(scale, SMALLEST_SCALE, LARGEST_SCALE) };
+  return panBy({ ...middle, scale: clamp(scale, SMALLEST_SCALE, LARGEST_SCALE) }, -buttonsPx / 2, 0);
 }
 
 /** The longest round distance that fits in `mostPx`, as `{label, widthPx}`. */

@@ -34,6 +34,16 @@ describe('the camera', () => {
       }),
     ));
 
+  test('a fitted view leaves no point under the zoom buttons', () =>
+    check(
+      fc.property(somePoints, (points) => {
+        const camera = frameView(size, { bounds: boundsOf(points), hasButtons: true });
+        return points
+          .map((point) => toScreen(camera, size, point))
+          .every(({ x }) => x > 39.9 && size.width - x > 71.9);
+      }),
+    ));
+
   test('with nothing to show it holds Indonesia', () => {
     const [west, south, east, north] = viewBoxOf(frameView(size, { bounds: null }), size);
     expect([west < 95, south < -11, east > 141, north > 6]).toEqual([true, true, true, true]);

@@ -4,13 +4,13 @@ import { frameView, panBy, zoomBy } from './camera.js';
 export const UNFRAMED_VIEW = { camera: null };
 
 /** The view once it shows what is asked for. It is the same object when nothing new is asked, or a finger is down. */
-export function followRequest(view, { size, bounds, center, spanM, viewKey }) {
+export function followRequest(view, { size, bounds, center, spanM, viewKey, hasButtons }) {
   const request = `${viewKey} ${center ? spanM : bounds}`;
   const target = center ? `${center.lat} ${center.lng}` : null;
   const isOutdated =
     view.request !== request || view.target !== target || (view.size !== size && !view.isMoved);
   if (!size || !isOutdated || view.isHeld) return view;
-  const framed = frameView(size, { bounds, center, spanM });
+  const framed = frameView(size, { bounds, center, spanM, hasButtons });
   // A map that follows a rider keeps the zoom that its reader chose.
   const isMoved = view.isMoved && view.request === request;
   return {
