@@ -1,8 +1,8 @@
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
-import { encodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { decodePolyline, encodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { measureRoute, pointAt } from '@cyclist-safety/shared/calc/routeMeasure';
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { approvedEvent, nextSundayAt } from '../../server/test/support/events.js';
 import { importBytes, sketchExtract, streetGrid } from '../../server/test/support/extracts.js';
 import { approvedHazard } from '../../server/test/support/hazards.js';
@@ -91,6 +91,73 @@ test('acceptance check 7: an event requested for 05:30 and approved shows a ligh
   await member.sees(t('events.status.cancelled'));
 });
 
+describe('an unsent request', () => {
+  const drawnLength = /^[1-9]\d*[.,]\d km/;
+
+  async function startDrawing() {
+    await importBytes(server.dataDir, sketchExtract(streetGrid(20)));
+    const rider = await server.signIn({ regionCode: '34' });
+    const phone = await openPhone({ rider, path: 'events' });
+    await phone.press(t('events.request'));
+    const tap = (x, y) =>
+      phone.page.getByRole('group', { name: t('briefing.map') }).click({ position: { x, y } });
+    await tap(190, 250);
+    await Promise.all([
+      phone.page.waitForResponse((reply) => reply.url().endsWith('/directions') && reply.ok()),
+      tap(270, 180),
+    ]);
+    await phone.sees(drawnLength);
+    return { rider, phone, tap };
+  }
+
+  test('survives a restart with its roads, checkpoints and words, and is gone once sent', async () => {
+    const { rider, phone, tap } = await startDrawing();
+    await phone.press(t('events.draw.checkpoint'), 'radio');
+    await tap(190, 250);
+    await tap(270, 180);
+    await phone.press(t('common.next'));
+    await phone.fill(t('events.form.title'), 'Gowes & Kopi');
+    await phone.fill(t('briefing.checkpoint', { number: 2 }), 'Angkringan');
+    await phone.review('event-checkpoints');
+    const previewed = phone.page.waitForRequest(
+      (request) =>
+        request.url().endsWith('/briefing') && request.postDataJSON().checkpoints[0]?.name === 'Angkringan',
+    );
+    await phone.press(t('events.form.removeCheckpoint', { number: 1 }));
+    const { routePolyline } = (await previewed).postDataJSON();
+    expect(decodePolyline(routePolyline).length).toBeGreaterThan(10);
+
+    await phone.open('events');
+    await phone.press(t('events.request'));
+    await phone.press(t('common.next'));
+    await phone.press(t('events.form.submit'));
+    await phone.sees(t('events.status.pending'));
+    const [{ id }] = (await rider.get('/me/events')).body.items;
+    expect((await rider.get(`/events/${id}`)).body).toMatchObject({
+      title: 'Gowes & Kopi',
+      routePolyline,
+      checkpoints: [{ name: 'Angkringan' }],
+    });
+    await phone.open('events/request');
+    await phone.sees(t('events.draw.hint.start'));
+  });
+
+  test('waits while the rider looks elsewhere, until it is discarded', async () => {
+    const { phone } = await startDrawing();
+    await phone.press(t('common.back'));
+    await phone.sees(t('events.draft.kept'));
+    await phone.press(t('events.request'));
+    await phone.sees(drawnLength);
+    await phone.review('event-draft');
+    await phone.press(t('events.draft.discard'));
+    await phone.press(t('common.discard'));
+    await phone.sees(t('events.draw.hint.start'));
+    await phone.press(t('common.back'));
+    await phone.press(t('events.request'));
+    await phone.sees(t('events.draw.hint.start'));
+  });
+});
+
 test('a briefing with 60 hazards stays short, shows what is new, and reads offline', async () => {
   const bali = regionOf('51');
   const route = measureRoute(
@@ -133,6 +200,7 @@ test('a briefing with 60 hazards stays short, shows what is new, and reads offli
   const scrollTo = (words) =>
     phone.page.getByText(words, { exact: true }).evaluate((heading) => heading.scrollIntoView());
   await scrollTo(t('briefing.route'));
+  await phone.sees(`${t('briefing.legend.counts')} ${t('briefing.legend.dark')}`);
   await phone.review('event-route');
   await phone.press(new RegExp(`, ${t('briefing.new')}$`));
   const sheet = phone.page.getByRole('dialog');

@@ -1,6 +1,18 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Briefing } from '../../components/briefing/Briefing.js';
-import { Button, ChipChoice, Field, Loading, Notice, Screen, Stack, Text } from '../../components/index.js';
+import {
+  Button,
+  ChipChoice,
+  Field,
+  IconButton,
+  Loading,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/index.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { StartFields } from './StartFields.js';
 
@@ -42,13 +54,22 @@ export function DetailsStep({ form, drawing, preview, onBack }) {
         />
       </Stack>
       {drawing.checkpoints.map(({ id, name }, index) => (
-        <Field
-          key={id}
-          label={t('briefing.checkpoint', { number: index + 1 })}
-          {...form.field(`names.${id}`)}
-          value={form.values.names[id] ?? name}
-          error={checkpointError(index)}
-        />
+        <Row key={id} gap={8} style={{ alignItems: 'flex-end' }}>
+          <Stack grow>
+            <Field
+              label={t('briefing.checkpoint', { number: index + 1 })}
+              {...form.field(`names.${id}`)}
+              value={form.values.names[id] ?? name}
+              error={checkpointError(index)}
+            />
+          </Stack>
+          <IconButton
+            icon={Trash}
+            size={52}
+            label={t('events.form.removeCheckpoint', { number: index + 1 })}
+            onPress={() => drawing.remove(id)}
+          />
+        </Row>
       ))}
       {preview && (
         <>

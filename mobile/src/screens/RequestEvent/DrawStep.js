@@ -1,5 +1,6 @@
 import { regionOf } from '@cyclist-safety/shared/constants/regions';
 import { hazardOverlays } from '@cyclist-safety/shared/map/hazardOverlays';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { PlaceSearch } from '../../components/map/PlaceSearch.js';
 import { useUser } from '../../data/hooks/useUser.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { describeNote } from '../../i18n/describeNote.js';
+import { ask } from '../../lib/feedback.js';
 import { colors } from '../../theme/index.js';
 
 const CITY_SPAN_M = 12_000;
@@ -65,13 +67,30 @@ function Progress({ drawing, briefing, tool }) {
   );
 }
 
-export function DrawStep({ drawing, preview, onDone }) {
+function DiscardButton({ onDiscard }) {
+  const { t } = useTranslation();
+  const question = {
+    title: t('events.draft.discardTitle'),
+    message: t('events.draft.discardMessage'),
+    yes: t('common.discard'),
+    danger: true,
+  };
+  return (
+    <IconButton
+      icon={Trash}
+      label={t('events.draft.discard')}
+      onPress={async () => (await ask(question)) && onDiscard()}
+    />
+  );
+}
+
+export function DrawStep({ drawing, preview, onDone, onDiscard }) {
   const { t } = useTranslation();
   const region = regionOf(useUser().regionCode);
   const [tool, setTool] = useState('route');
   const hasLine = drawing.points.length > 1;
   const [view, setView] = useState(
-    hasLine ? { fit: drawing.points } : { center: region, spanM: CITY_SPAN_M },
+    hasLine ? { fit: drawing.points } : { center: drawing.points[0] ?? region, spanM: CITY_SPAN_M },
   );
   const lookAt = (center) => setView({ center, spanM: DISTRICT_SPAN_M, viewKey: Date.now() });
   const briefing = hasLine ? preview?.data : null;
@@ -99,11 +118,17 @@ export function DrawStep({ drawing, preview, onDone }) {
   );
 
   return (
-    <Screen scroll={false} title={t('events.draw.title')} footer={footer}>
+    <Screen
+      scroll={false}
+      title={t('events.draw.title')}
+      actions={onDiscard && <DiscardButton onDiscard={onDiscard} />}
+      footer={footer}
+    >
       <PlaceSearch onPick={lookAt}>
         <MapView
           interactive
           withStreets
+          showsRoute
           label={t('briefing.map')}
           {...view}
           {...overlaysOf(drawing, briefing?.warnings ?? [])}

@@ -41,11 +41,11 @@ function nearestOnRoute(points, point) {
 }
 
 /** A route drawn by taps. Each leg is straight at first, and follows roads once the server has found some. */
-export function useDrawing() {
+export function useDrawing(firstMarks) {
   const { t } = useTranslation();
   const { api, device } = useRider();
   const { regionCode } = useUser();
-  const [marks, setMarks] = useState([]);
+  const [marks, setMarks] = useState(firstMarks);
   const shape = useMemo(() => shapeOf(marks), [marks]);
 
   function add(mark) {
@@ -78,9 +78,11 @@ export function useDrawing() {
 
   return {
     ...shape,
+    marks,
     zone: zoneOfRegion(shape.taps[0]?.regionCode ?? regionCode),
     extendTo,
     addCheckpoint,
+    remove: (id) => setMarks((old) => old.filter((mark) => mark.id !== id)),
     undo: () => setMarks((old) => old.slice(0, -1)),
   };
 }
