@@ -9,10 +9,11 @@ const WHOLE_WEIGHT = 256;
 
 // Red and blue lie a byte apart, so one multiplication serves both.
 function blend(from, to, weight) {
-  const rest = WHOLE_WEIGHT - weight;
-  const redAndBlue = Math.imul(from & RED_AND_BLUE, rest) + Math.imul(to & RED_AND_BLUE, weight) + 0x800080;
-  const green = Math.imul(from & GREEN, rest) + Math.imul(to & GREEN, weight) + 0x8000;
-  return OPAQUE | ((redAndBlue >> 8) & RED_AND_BLUE) | ((green >> 8) & GREEN);
+  const redAndBlue = from & RED_AND_BLUE;
+  const green = from & GREEN;
+  const redAndBlueStep = (Math.imul((to & RED_AND_BLUE) - redAndBlue, weight) + 0x800080) >> 8;
+  const greenStep = (Math.imul((to & GREEN) - green, weight) + 0x8000) >> 8;
+  return OPAQUE | ((redAndBlue + redAndBlueStep) & RED_AND_BLUE) | ((green + greenStep) & GREEN);
 }
 
 /** For `count` even steps along a stretch of an axis: the two pixels around each, and the second one's weight. */
@@ -27,22 +28,27 @@ function samplesAlong(start, length, count, axisLength) {
   return { firsts, seconds, weights };
 }
 
-function blendRow(row, upper, lower, lowerWeight, { firsts, seconds, weights }) {
-  for (let x = 0; x < row.length; x++) {
-    const above = blend(upper[firsts[x]], upper[seconds[x]], weights[x]);
-    const below = blend(lower[firsts[x]], lower[seconds[x]], weights[x]);
-    row[x] = blend(above, below, lowerWeight);
-  }
+function blendDown(between, upper, lower, weight, { firsts, seconds }) {
+  for (let x = firsts[0], last = seconds.at(-1); x <= last; x++)
+    between[x] = blend(upper[x], lower[x], weight);
+}
+
+function blendAcross(row, between, { firsts, seconds, weights }) {
+  for (let x = 0, { length } = row; x < length; x++)
+    row[x] = blend(between[firsts[x]], between[seconds[x]], weights[x]);
 }
 
 const rowOf = ({ pixels, width }, y) => pixels.subarray(y * width, (y + 1) * width);
 
-function bilinear(source, crop, { width, height }) {
+function bilinear(source, crop, result) {
+  const { width, height } = result;
   const across = samplesAlong(crop.x, crop.width, width, source.width);
   const { firsts, seconds, weights } = samplesAlong(crop.y, crop.height, height, source.height);
-  const result = { width, height, pixels: new Int32Array(width * height) };
-  for (let y = 0; y < height; y++)
-    blendRow(rowOf(result, y), rowOf(source, firsts[y]), rowOf(source, seconds[y]), weights[y], across);
+  const between = new Int32Array(source.width);
+  for (let y = 0; y < height; y++) {
+    blendDown(between, rowOf(source, firsts[y]), rowOf(source, seconds[y]), weights[y], across);
+    blendAcross(rowOf(result, y), between, across);
+  }
   return result;
 }
 
@@ -52,23 +58,22 @@ export function mipmapsOf(bitmap) {
   if (Math.min(width, height) < 2) return [bitmap];
   const half = { width: width >> 1, height: height >> 1 };
   const evenPart = { x: 0, y: 0, width: 2 * half.width, height: 2 * half.height };
-  return [bitmap, ...mipmapsOf(bilinear(bitmap, evenPart, half))];
+  const pixels = new Int32Array(half.width * half.height);
+  return [bitmap, ...mipmapsOf(bilinear(bitmap, evenPart, { ...half, pixels }))];
 }
 
-/** A `crop` at a new `size`, read from the mipmap in which no pixel is skipped, since that would show as moiré. */
-export function resampled(mipmaps, crop, size) {
-  const level = clamp(Math.floor(Math.log2(crop.width / size.width)), 0, mipmaps.length - 1);
+/** Fills the bitmap `result` with a `crop`, from the mipmap in which no pixel is skipped, since that would show as moiré. */
+export function resample(mipmaps, crop, result) {
+  const level = clamp(Math.floor(Math.log2(crop.width / result.width)), 0, mipmaps.length - 1);
   const shrunk = Object.entries(crop).map(([side, length]) => [side, length / 2 ** level]);
-  return bilinear(mipmaps[level], Object.fromEntries(shrunk), size);
+  bilinear(mipmaps[level], Object.fromEntries(shrunk), result);
 }
 
-/** Rec. 709 luma, in 256ths. */
-export function greyed(pixels) {
-  const greys = new Int32Array(pixels.length);
+/** The weights are those of Rec. 709 luma, in 256ths. */
+export function turnGrey({ pixels }) {
   for (let index = 0; index < pixels.length; index++) {
     const pixel = pixels[index];
     const luma = (54 * (pixel & 0xff) + 183 * ((pixel >> 8) & 0xff) + 19 * ((pixel >> 16) & 0xff) + 128) >> 8;
-    greys[index] = OPAQUE | (luma * 0x010101);
+    pixels[index] = OPAQUE | (luma * 0x010101);
   }
-  return greys;
 }
