@@ -36,6 +36,12 @@ async function inSheet(phone, title, work) {
 
 const townRide = () => rideBody({ start: townPoint(200, 2000), distanceM: 3600 });
 
+async function openEditor() {
+  const rider = await server.signIn();
+  const { body: ride } = await rider.post('/rides', townRide());
+  return openPhone({ rider, path: `rides/${ride.id}/card` });
+}
+
 test('acceptance check 10: a ride that ends offline exports a different PNG from each of the nine layouts', async () => {
   const phone = await openPhone({ rider: await server.signIn(), ...WITH_RECEIVER });
   const drawingFiles = () =>
@@ -78,9 +84,7 @@ test('acceptance check 10: a ride that ends offline exports a different PNG from
 });
 
 test('every layout is drawn before it is chosen, and again only when the card changes', async () => {
-  const rider = await server.signIn();
-  const { body: ride } = await rider.post('/rides', townRide());
-  const phone = await openPhone({ rider, path: `rides/${ride.id}/card` });
+  const phone = await openEditor();
   const canvases = phone.page.locator('canvas');
   const drawings = () => canvases.evaluateAll((all) => all.map((canvas) => canvas.toDataURL()));
   await isChosen(phone, 'layout.giant');
@@ -95,6 +99,16 @@ test('every layout is drawn before it is chosen, and again only when the card ch
   await choose(phone, 'palette.sunset');
   const redrawn = async () => new Set((await drawings()).filter((drawing) => !inCobalt.includes(drawing)));
   await expect.poll(async () => (await redrawn()).size).toBe(9 + 9);
+});
+
+test('the editor opens with the remembered layout’s thumbnail in view', async () => {
+  const phone = await openEditor();
+  await choose(phone, 'layout.crew');
+  await exportPng(phone);
+  await phone.page.reload();
+  await phone.page.getByRole('img', { name: t('cards.layout.crew') }).waitFor();
+  const { x, width } = await phone.page.getByRole('radio', { name: t('cards.layout.crew') }).boundingBox();
+  expect(x + width).toBeLessThanOrEqual(phone.page.viewportSize().width);
 });
 
 test('a rider swipes, adds a photo and posts a Story, and the next card keeps all but the route’s ends', async () => {
@@ -156,6 +170,14 @@ test('a rider swipes, adds a photo and posts a Story, and the next card keeps al
   expect((await exportPng(phone, t('common.share'))).equals(centred)).toBe(false);
 
   await inSheet(phone, t('cards.addPhoto'), () => phone.press(t('cards.monochrome'), 'switch'));
+  const inBlackAndWhite = await exportPng(phone);
+  for (const isMonochrome of [false, true]) {
+    await phone.press(t('cards.addPhoto'));
+    await phone.press(t('cards.position'));
+    await phone.press(t('cards.monochrome'), 'switch');
+    await phone.press(t('common.done'));
+    expect((await exportPng(phone)).equals(inBlackAndWhite)).toBe(isMonochrome);
+  }
   await phone.press(t('cards.postStory'));
   await phone.press(t('stories.post'));
   const stories = async () => (await rider.get('/stories')).body.items;

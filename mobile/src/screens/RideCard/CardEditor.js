@@ -40,7 +40,15 @@ export function CardEditor({ kit, ride, choices, choose }) {
   }
 
   if (tool === 'position')
-    return <PhotoPlacer {...{ kit, picture, photo }} onPlace={place} onDone={closeTool} />;
+    return (
+      <PhotoPlacer
+        {...{ kit, picture, photo }}
+        isMonochrome={choices.isMonochrome}
+        onMonochrome={(isMonochrome) => choose({ isMonochrome })}
+        onPlace={place}
+        onDone={closeTool}
+      />
+    );
 
   const picker = { kit, pictureOf, layout, onChange: chooseLayout };
   const sheet = { choices, choose, onClose: closeTool };

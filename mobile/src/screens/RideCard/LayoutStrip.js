@@ -47,11 +47,15 @@ export function LayoutStrip({ kit, pictureOf, layout, onChange }) {
   const { t } = useTranslation();
   const thumbnailOf = useDeferredValue(pictureOf);
   const scroller = useRef(null);
+  const hasOpened = useRef(false);
   const [width, setWidth] = useState(0);
   const names = Object.keys(LAYOUTS);
   const x = Math.max(0, (names.indexOf(layout) + 0.5) * TILE_WIDTH - width / 2);
   useEffect(() => {
-    if (width) scroller.current.scrollTo({ x });
+    if (!width) return;
+    // The first pictures are being drawn as the strip opens, which would stall a glide halfway.
+    scroller.current.scrollTo({ x, animated: hasOpened.current });
+    hasOpened.current = true;
   }, [width, x]);
 
   return (

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Contrast from 'lucide-react-native/icons/contrast';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef } from 'react';
@@ -17,7 +18,7 @@ const NUDGE_PX = 90;
 const ZOOM_STEP = 1.2;
 
 /** Moves and zooms the photo under the card, by touch or with buttons. */
-export function PhotoPlacer({ kit, picture, photo, onPlace, onDone }) {
+export function PhotoPlacer({ kit, picture, photo, isMonochrome, onMonochrome, onPlace, onDone }) {
   const { t } = useTranslation();
   useBackButton(onDone);
   // Several steps of a gesture can arrive between two renders.
@@ -57,8 +58,26 @@ export function PhotoPlacer({ kit, picture, photo, onPlace, onDone }) {
     </>
   );
 
+  const monochrome = (
+    <IconButton
+      role="switch"
+      aria-checked={isMonochrome}
+      icon={Contrast}
+      variant={isMonochrome ? 'solid' : 'secondary'}
+      label={t('cards.monochrome')}
+      onPress={() => onMonochrome(!isMonochrome)}
+    />
+  );
+
   return (
-    <Screen dark scroll={false} title={t('cards.position')} onBack={onDone} footer={footer}>
+    <Screen
+      dark
+      scroll={false}
+      title={t('cards.position')}
+      actions={monochrome}
+      onBack={onDone}
+      footer={footer}
+    >
       <Stage picture={picture}>
         {(width) => (
           <GestureDetector gesture={gestureAt(picture.width / width)}>
