@@ -205,3 +205,20 @@ test.each([
   for (const words of [time, lights, '10 Januar', event.startPlace, '60 ', 'OpenStreetMap'])
     expect(wordsOf(picture)).toContain(words);
 });
+
+test('a poster pins the meeting point at the start of its route', () => {
+  const start = { lat: -7.78, lng: 110.37 };
+  const route = prepareRoute([[start, offsetPoint(start, 5000, 0)]]);
+  const event = {
+    title: 'Gowes',
+    startsAt: '2027-01-09T23:00:00Z',
+    regionCode: '34',
+    lengthM: 5000,
+    plan: { stops: [] },
+    warnings: [],
+  };
+  const picture = kit.compose(poster, describeEvent(kit, { event, route, code: [[1]] }, 'id'), LOOK);
+  const pixelAt = pixelsOf(kit, picture);
+  const isPinned = (x) => pixelAt([x, 980]).every((byte) => byte === 255);
+  expect([110, 970].map(isPinned)).toEqual([true, false]);
+});

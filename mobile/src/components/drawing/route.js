@@ -62,11 +62,12 @@ export function viewOf(route, area, { isRound } = {}) {
     ? (2 * route.radiusM) / side
     : Math.max(route.widthM / area.w, route.heightM / area.h, SMALLEST_SPAN_M / side);
   const place = ({ x, y }) => ({ x: area.cx + x / metresPerPixel, y: area.cy + y / metresPerPixel });
+  const lines = route.lines.map((line) => line.map(place));
   return {
-    ...{ metresPerPixel, place },
-    outline: route.lines.map((line) => polyline(line.map(place))).join(''),
-    start: place(route.lines[0][0]),
-    end: place(route.lines.at(-1).at(-1)),
+    ...{ metresPerPixel, place, lines },
+    outline: lines.map(polyline).join(''),
+    start: lines[0][0],
+    end: lines.at(-1).at(-1),
   };
 }
 

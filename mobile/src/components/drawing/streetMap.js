@@ -1,9 +1,12 @@
 import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { flatten, thin } from './route.js';
-import { fill, group, mix, rectangle, repeat, segment, stroke } from './shapes.js';
+import { fill, group, mix, polyline, rectangle, repeat, segment, stroke, translucent } from './shapes.js';
 
 const DETAIL_SHARE = 1 / 700;
 const GRID_STEP = 60;
+const HALO_RINGS = 4;
+const HALO_RING_WIDTH = 64;
+const HALO_DETAIL = 14;
 const SUBPIXELS = 8;
 
 /** The server's `{major, minor}` polylines in a route's own metres. Null when there are none. */
@@ -32,6 +35,14 @@ function surveyGrid(area, faint, clear) {
   ];
 }
 
+// Rings that brighten towards the route. They follow a rough copy of it, since wide strokes are slow to outline.
+function halo({ lines }, ground, ink) {
+  const outline = lines.map((line) => polyline(thin(line, HALO_DETAIL))).join('');
+  return repeat(HALO_RINGS, (ring) =>
+    stroke(outline, mix(ground, ink, 0.07 * (ring + 1) ** 1.5), 2 * HALO_RING_WIDTH * (HALO_RINGS - ring)),
+  );
+}
+
 const passesThrough = (area) => (line) =>
   line.some(({ x }) => x > area.x) &&
   line.some(({ x }) => x < area.right) &&
@@ -57,7 +68,7 @@ const doubled = (mark) =>
     [0.6, 0.35],
   ].map((move) => group({ move }, [mark]));
 
-/** The ground of a map: its streets where they are known, and a grid elsewhere. */
+/** The ground of a map: its streets where they are known, and otherwise a grid that the route lights up. */
 export const streetMap = (streets, view, area, { ground, ink }) => [
   fill(rectangle(area), ground),
   streets
@@ -65,5 +76,5 @@ export const streetMap = (streets, view, area, { ground, ink }) => [
         hairlines(streets.minor, view, area, mix(ground, ink, 0.65)),
         doubled(hairlines(streets.major, view, area, mix(ground, ink, 0.8))),
       ]
-    : surveyGrid(area, mix(ground, ink, 0.16), mix(ground, ink, 0.8)),
+    : [view && halo(view, ground, ink), surveyGrid(area, translucent(ink, 0.16), mix(ground, ink, 0.8))],
 ];

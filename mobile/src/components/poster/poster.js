@@ -8,6 +8,7 @@ import { streetMap } from '../drawing/streetMap.js';
 // The blank border that the QR standard asks for.
 const QUIET_MODULES = 4;
 const STOP_SIZE = 44;
+const PIN = 'M0 0L-19 -29A23 23 0 1 1 19 -29Z';
 
 /** On whole pixels, so that its edges survive a chat app's compression. */
 function qrCode(modules, area, { night, white }) {
@@ -25,6 +26,10 @@ const warningSign = ({ x, y }, ink) =>
     fill('M0 -19L21 17H-21Z', colors.warning),
     stroke('M0 -6V3M0 11v0.1', ink, 4.5),
   ]);
+
+/** With its tip at the point. */
+const pin = ({ x, y }, scale, color, ground) =>
+  group({ move: [x, y], scale }, [stroke(PIN, ground, 8), fill(PIN, color), fill(circle(0, -42, 9), ground)]);
 
 function stopMarkers(page, spots) {
   const { night, white } = page.palette;
@@ -47,10 +52,11 @@ function stopMarkers(page, spots) {
 
 function routeMap({ route, streets, stops, hazards, streetCredit }, page, area) {
   const { night, main, pop, white } = page.palette;
-  const view = viewOf(route, inset(area, 110, 70));
+  const view = viewOf(route, inset(area, 110, 84));
   return group({ clip: rectangle(area) }, [
     streetMap(streets, view, area, { ground: night, ink: mix(main, white, 0.25) }),
     routeLine(view, { color: pop, ground: night, width: 11, casing: 6 }),
+    pin(view.start, 1.1, white, night),
     hazards.map((spot) => warningSign(view.place(spot), night)),
     stopMarkers(page, stops.map(view.place)),
     streets &&
@@ -97,13 +103,15 @@ function heading(event, page, area) {
 function details({ place, notes, code, words }, page, area) {
   const { night, main, paper } = page.palette;
   const [left, right] = columns(inset(area, 72, 60), [REST, 372], 36);
-  const [placeLabel, placeName, notesLabel, ...noteRows] = rows(left, [32, 130, 40, 70, 70, 70], 6);
+  const [placeLabel, placeRow, notesLabel, ...noteRows] = rows(left, [32, 130, 40, 70, 70, 70], 6);
+  const [placeSign, placeName] = columns(inset(placeRow, 0, 6), [48, REST], 16);
   const [square, invitation] = rows(right, [right.w, REST], 18);
   const label = { ...LABEL, size: 24, color: main };
   return [
     fill(rectangle(area), paper),
     page.words(words.meetingPoint, placeLabel, label),
-    page.words(place, inset(placeName, 0, 6), { ...HEADLINE, size: 44, lines: 3, color: night }),
+    pin({ x: placeSign.cx, y: placeSign.cy + 28 }, 0.9, main, paper),
+    page.words(place, placeName, { ...HEADLINE, size: 44, lines: 3, color: night, valign: 'centre' }),
     page.words(words.takeCare, notesLabel, { ...label, valign: 'end' }),
     notes.map(({ text, isWarning }, index) => {
       const [sign, line] = columns(noteRows[index], [48, REST], 16);

@@ -9,12 +9,13 @@ const MOST_SPLITS = 6;
 const WHOLE_TRACK_SHARE = 0.99;
 
 /** The part of a card that takes a pass over every point. It is worked out once for a ride. */
-export function preparePace({ points, distanceM }) {
+export function preparePace({ points, distanceM, maxKmh }) {
   const progress = measureProgress(points);
   // A co-rider's copy lacks its ends, so its kilometres would be numbered wrongly.
   const isWhole = progress.at(-1).atM >= distanceM * WHOLE_TRACK_SHARE;
   return {
-    profile: speedProfile(progress, CHART_BARS),
+    // A bar of a very short ride spans a fix or two, whose jitter would pass the top speed printed below it.
+    profile: maxKmh > 0 ? speedProfile(progress, CHART_BARS).map((kmh) => Math.min(kmh, maxKmh)) : [],
     splits: isWhole ? splitsOf(progress, MOST_SPLITS) : [],
   };
 }
@@ -23,12 +24,13 @@ function describeFigures(ride, { splits }, { t, format, showsSpeed }) {
   const time = (seconds) => ({ value: format.stopwatch(Math.round(seconds)), seconds });
   const speed = (kmh) => ({ value: format.number(kmh, 1), unit: t('cards.kmh'), kmh });
   const km = (metres) => format.km(metres, Math.round(metres / 100) % 10 ? 1 : 0);
+  const isInMetres = ride.distanceM < 1000;
   const elapsedSec = Math.max(ride.movingSec, (Date.parse(ride.endedAt) - Date.parse(ride.startedAt)) / 1000);
   const fastestKmh = Math.max(...splits.map(({ kmh }) => kmh));
   return {
     distance: {
       label: t('cards.distance'),
-      ...(ride.distanceM < 1000
+      ...(isInMetres
         ? { value: format.number(ride.distanceM), unit: 'm', longUnit: t('cards.metres') }
         : { value: format.km(ride.distanceM), unit: 'km', longUnit: t('cards.kilometres') }),
     },
@@ -42,7 +44,7 @@ function describeFigures(ride, { splits }, { t, format, showsSpeed }) {
         : [{ label: t('cards.totalTime'), ...time(elapsedSec) }]),
     ],
     splits: splits.map(({ fromM, toM, movingSec, kmh }) => ({
-      stretch: `${km(fromM)}–${km(toM)} km`,
+      stretch: isInMetres ? `${format.number(fromM)}–${format.number(toM)} m` : `${km(fromM)}–${km(toM)} km`,
       result: showsSpeed ? speed(kmh) : time(movingSec),
       share: kmh / fastestKmh,
     })),
@@ -75,6 +77,7 @@ export function describeRide(kit, { ride, pace, route, streets, streakDays, ride
     longDate: dated('longDate'),
     startTime: dated('time'),
     profile: pace.profile,
+    profileUnit: showsSpeed && t('cards.kmh'),
     coRiders: company,
     streak: streakDays > 1 ? { value: format.number(streakDays), caption: t('cards.streak') } : null,
     fuel: { label: t('cards.fuel'), value: 'Rp0' },

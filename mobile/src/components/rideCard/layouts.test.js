@@ -4,7 +4,7 @@ import { contentOfTrack } from '../../../../scripts/lib/cardContent.js';
 import { openKit } from '../../../../scripts/lib/drawingKit.js';
 import { loopFixes, straightFixes, townStreets } from '../../../test/cardRides.js';
 import { watchForNativeFaults } from '../../../test/nativeSkia.js';
-import { faintWords, pixelsOf, textFaults, wordsOf } from '../../../test/pictureChecks.js';
+import { faintWords, pixelsOf, textFaults, textsOf, wordsOf } from '../../../test/pictureChecks.js';
 import { drawPhoto } from '../../device/skiaPhoto.js';
 import { CARD_PALETTES } from '../../theme/cardPalettes.js';
 import { createKit, SIZES } from '../drawing/createKit.js';
@@ -110,6 +110,30 @@ test.each(Object.keys(LAYOUTS))(
     expect(wordsOn(name, full, { showsSpeed: false, showsDate: false })).not.toMatch(/km\/h|2027|05:42/i);
   },
 );
+
+test('no text lies under the controls that apps lay over the top and bottom of a story', () => {
+  const { safe } = SIZES.story;
+  const covered = (picture) =>
+    textsOf(picture)
+      .filter(({ corners }) => corners.some(([, y]) => y < safe.y || y > safe.bottom))
+      .map(({ words }) => words);
+  expect(faultsIn(draw(full), covered)).toEqual([]);
+});
+
+test('the speed chart is numbered only when speed is shown', () => {
+  expect(wordsOn('pace', plain)).toContain('KM/H\n10\n20\n30\n');
+  expect(wordsOn('pace', plain, { showsSpeed: false })).not.toMatch(/^\d+$/m);
+});
+
+test('the speed chart never passes the ride’s top speed, and a ride in metres has its splits in metres', () => {
+  expect(Math.max(...contentOfTrack(loop, { maxKmh: 25 }).pace.profile)).toBe(25);
+  expect(wordsOn('pace', contentOfTrack(straightFixes(260, 0, 40)))).toMatch(/^100–200 m$/m);
+});
+
+test.each(['photo', 'giant'])('%s leaves the upper part of a photo in its own colours', async (name) => {
+  for (const picture of inBothSizes(plain, { photo: await plainPhoto('lime'), layouts: [name] }))
+    expect([...pixelsOf(kit, picture, 216)([540, picture.height / 4])]).toEqual([0, 255, 0, 255]);
+});
 
 test('the map credits OpenStreetMap exactly when it shows its streets', () => {
   expect(wordsOn('streets', full)).toContain('© OpenStreetMap contributors');

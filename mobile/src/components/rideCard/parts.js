@@ -2,9 +2,6 @@ import { columns, REST, rows } from '../drawing/boxes.js';
 import { brand, LABEL, wheel } from '../drawing/motifs.js';
 import { routeLine, viewOf } from '../drawing/route.js';
 
-/** How much of the dark colour lies over a photo, for light words to keep a contrast of 4.5 on a white one. */
-export const VEIL = 0.72;
-
 /** The app's name on the left and the date on the right. */
 export function masthead(card, page, area, color) {
   const [left, right] = columns(area, [REST, REST]);

@@ -1,75 +1,69 @@
 import { box, boxAround, columns, inset, REST, rows } from '../../drawing/boxes.js';
-import { brand, HEADLINE, LABEL } from '../../drawing/motifs.js';
-import { fill, group, rectangle, segment, stroke, translucent } from '../../drawing/shapes.js';
-import { figureRow, labelledFigures, masthead, routeOrWheel, VEIL } from '../parts.js';
+import { brand, cyclist, HEADLINE, LABEL } from '../../drawing/motifs.js';
+import { fill, group, rectangle, segment, stroke } from '../../drawing/shapes.js';
+import { figureRow, labelledFigures, masthead, routeOrWheel } from '../parts.js';
 
 const LANE_LINE = { dash: [96, 56], isBlunt: true };
 
-const marking = (card, page, area) =>
-  page.figure(card.distance, area, {
-    face: 'italic',
-    size: 700,
-    tracking: -0.03,
-    unitScale: 0.24,
-    color: page.palette.pop,
-    unitColor: page.palette.white,
-    valign: page.pick('end', 'centre'),
+/** The distance, with the lane's painted cyclist over its unit. On a photo it has a dark edge instead. */
+function marking(card, page, area, valign) {
+  const { night, pop, white } = page.palette;
+  const figure = page.figure(card.distance, area, {
+    ...{ face: 'italic', size: 700, tracking: -0.03, unitScale: 0.24, color: pop, unitColor: white, valign },
+    edges: page.photo ? [{ color: night, width: 20 }] : undefined,
   });
+  const { size, runs } = figure;
+  const unit = runs.at(-1);
+  const length = Math.min(0.4 * size, area.right + 30 - unit.x);
+  return [figure, !page.photo && cyclist(unit.x, unit.y - 0.3 * size, length, { color: white })];
+}
 
 function upright(card, page) {
-  const { night, pop, white } = page.palette;
+  const { night, main, pop, white } = page.palette;
   const [lane, , side] = columns(page.safe, [590, 24, REST]);
-  const [top, date, title, map, ...cells] = rows(
-    side,
-    [40, 60, REST, 320, ...card.figures.map(() => 124)],
-    34,
-  );
-  const edgeX = lane.right - 40;
-  return {
-    lane: box(0, 0, edgeX, page.area.h),
-    marks: [
-      stroke(segment(edgeX, 0, edgeX, page.area.h), white, 14, LANE_LINE),
-      group({ turn: [-90, lane.cx, lane.cy] }, [
-        marking(card, page, boxAround(lane.cx, lane.cy - 46, lane.h, lane.w - 50)),
-      ]),
-      brand(page, card.brand, top, { color: white }),
-      card.date && page.words(card.date, date, { ...LABEL, color: pop, valign: 'end' }),
-      page.words(card.title, box(title.x, date.bottom + 14, title.w + 24, title.h), {
-        ...HEADLINE,
-        size: 72,
-        lines: 10,
-        color: white,
-      }),
-      routeOrWheel(card, inset(map, 10, 24), { color: white, ground: night, width: 6 }),
-      labelledFigures(page, card.figures, cells, { size: 82, color: white, labelColor: pop }),
-    ],
-  };
+  const [top, date, body, ...cells] = rows(side, [40, 60, REST, ...card.figures.map(() => 124)], 34);
+  const edgeX = lane.right - 30;
+  const title = page.words(card.title, box(body.x, date.bottom + 14, body.w + 24, body.h - 340), {
+    ...{ ...HEADLINE, size: 88, lines: 10, color: white },
+  });
+  const map = box(body.x, title.ink.bottom, body.w + 24, body.bottom - title.ink.bottom);
+  return [
+    fill(rectangle(page.area), night),
+    fill(rectangle(box(0, 0, edgeX, page.area.h)), main),
+    stroke(segment(edgeX, 0, edgeX, page.area.h), white, 14, LANE_LINE),
+    group({ turn: [-90, lane.cx, lane.cy] }, [
+      marking(card, page, boxAround(lane.cx, lane.cy - 46, lane.h, lane.w - 50), 'end'),
+    ]),
+    brand(page, card.brand, top, { color: white }),
+    card.date && page.words(card.date, date, { ...LABEL, color: pop, valign: 'end' }),
+    title,
+    routeOrWheel(card, inset(map, 6, 44), { color: pop, ground: night, width: 8 }),
+    labelledFigures(page, card.figures, cells, { size: 82, color: white, labelColor: pop }),
+  ];
 }
 
 function level(card, page) {
-  const { pop, white } = page.palette;
-  const [top, lane, edge, title, foot] = rows(page.safe, [40, REST, 60, 130, 116], 24);
-  return {
-    lane: box(0, 0, page.area.w, edge.cy),
-    marks: [
-      stroke(segment(0, edge.cy, page.area.w, edge.cy), white, 14, LANE_LINE),
-      masthead(card, page, top, white),
-      marking(card, page, boxAround(lane.cx, lane.cy + 50, lane.w, lane.h - 30)),
-      page.words(card.title, title, { ...HEADLINE, size: 68, lines: 3, color: white, valign: 'centre' }),
-      figureRow(page, card.figures, foot, { size: 72, color: white, labelColor: pop }),
-    ],
-  };
-}
-
-/** The distance, painted along a cycle lane as large as the page allows. */
-export function giant(card, page) {
-  const { night, main } = page.palette;
-  const { lane, marks } = page.pick(upright, level)(card, page);
+  const { night, main, pop, white } = page.palette;
+  const [lane, edge, heading, figures, foot] = rows(
+    page.safe,
+    page.pick([REST, 40, 130, 116, 40], [REST, 30, 120, 104, 40]),
+    page.pick(24, 20),
+  );
+  const [title, map] = columns(heading, [REST, 170], 24);
   return [
-    fill(rectangle(page.area), night),
+    fill(rectangle(box(0, 0, page.area.w, edge.bottom)), main),
+    page.photo,
+    fill(rectangle(box(0, lane.bottom, page.area.w, page.area.h - lane.bottom)), night),
+    stroke(segment(0, edge.cy, page.area.w, edge.cy), white, 14, LANE_LINE),
     page.photo
-      ? [page.photo, fill(rectangle(page.area), translucent(night, VEIL))]
-      : fill(rectangle(lane), main),
-    marks,
+      ? marking(card, page, box(lane.x, lane.y, page.pick(lane.w, 640), lane.h), 'end')
+      : marking(card, page, box(lane.x, lane.y + 30, lane.w, lane.h - 30), 'centre'),
+    page.words(card.title, title, { ...HEADLINE, size: 80, lines: 3, color: white, valign: 'centre' }),
+    routeOrWheel(card, map, { color: pop, ground: night, width: 5 }),
+    figureRow(page, card.figures, figures, { size: 72, color: white, labelColor: pop }),
+    masthead(card, page, foot, white),
   ];
 }
+
+/** The distance, painted along a cycle lane as large as the page allows. It lies level to leave a photo clear. */
+export const giant = (card, page) => (page.photo ? level : page.pick(upright, level))(card, page);

@@ -3,8 +3,10 @@ import { HEADLINE } from '../../drawing/motifs.js';
 import { routeLine, viewOf } from '../../drawing/route.js';
 import { fade, fill, rectangle, segment, stroke, translucent } from '../../drawing/shapes.js';
 import { landscape } from '../landscape.js';
-import { figureRow, masthead, VEIL } from '../parts.js';
+import { figureRow, masthead } from '../parts.js';
 
+// How much of the dark colour lies over a photo, for light words to keep a contrast of 4.5 on a white one.
+const VEIL = 0.72;
 const FADE_HEIGHT = 220;
 const EASING = [0, 0.15, 0.5, 0.85, 1];
 

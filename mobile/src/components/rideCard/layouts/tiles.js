@@ -73,10 +73,9 @@ function dialTile(page, area, figure, colors) {
 }
 
 function tallPlan({ area }) {
-  const [band, heading, distance, rest] = rows(area, [MOTIF, 330, 330, REST]);
-  const [left, dials] = columns(rest, [REST, 360]);
-  const [map, patch] = rows(left, [REST, 360]);
-  return { heading, distance, map, dials: rows(dials, [REST, REST, REST]), patterns: [band, patch] };
+  const [top, heading, distance, rest, foot] = rows(area, [MOTIF, 310, 290, REST, MOTIF]);
+  const [map, dials] = columns(rest, [REST, 360]);
+  return { heading, distance, map, dials: rows(dials, [REST, REST, REST]), patterns: [top, foot] };
 }
 
 function squarePlan({ area }) {
@@ -102,8 +101,8 @@ export function tiles(card, page) {
     masthead(card, page, top, night),
     page.words(card.title, title, { ...HEADLINE, size: 110, lines: 4, color: night, valign: 'end' }),
     fill(rectangle(distance), pop),
-    page.figure(card.distance, boxAround(distance.cx, distance.cy + 10, distance.w - 112, 280), {
-      size: 280,
+    page.figure(card.distance, boxAround(distance.cx, distance.cy + 14, distance.w - 112, 250), {
+      size: 250,
       unitScale: 0.32,
       color: night,
       valign: 'centre',
