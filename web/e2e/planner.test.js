@@ -1,5 +1,5 @@
 import { offsetPoint } from '@cyclist-safety/shared/calc/geo';
-import { decodePolyline } from '@cyclist-safety/shared/calc/polyline';
+import { decodePolyline, encodePolyline } from '@cyclist-safety/shared/calc/polyline';
 import { measureRoute, pointAt } from '@cyclist-safety/shared/calc/routeMeasure';
 import { ROAD_DATA_CREDIT } from '@cyclist-safety/shared/constants/planner';
 import { formatFor } from '@cyclist-safety/shared/text/format';
@@ -177,4 +177,21 @@ test('an event stays joined when the signal goes before it is read again', async
   await phone.sees(t('events.joinedToast'));
   await phone.page.reload();
   await phone.sees(t('guidance.startEvent'));
+});
+
+test('a saved route with many hazards lists the gravest first, and the rest at a press', async () => {
+  const atKm = (km) => offsetPoint(SURABAYA, 0, -km * 1000);
+  const hintAt = (km) => t('routes.atKm', { km: formatFor(LANGUAGE).number(km, 1) });
+  for (let km = 1; km <= 12; km++)
+    await approvedHazard(admin, atKm(km), { type: km === 12 ? 'accident_prone' : 'pothole' });
+  const rider = await server.signIn();
+  const { body: route } = await rider.post('/routes', {
+    name: 'Ke Sidoarjo',
+    polyline: encodePolyline([SURABAYA, atKm(13)]),
+  });
+  const phone = await openPhone({ rider, path: `routes/${route.id}` });
+  await phone.sees(hintAt(12));
+  await phone.lacks(hintAt(11));
+  await phone.press(t('briefing.showAll', { count: 6 }));
+  await phone.sees(hintAt(11));
 });

@@ -28,7 +28,9 @@ function Preview({ points, isHiding }) {
     [shown],
   );
   if (shown.length === 0) return <Notice kind="warning" message={t('routes.allHidden')} />;
-  return <MapView withStreets label={t('routes.preview')} fit={shown} lines={lines} style={FRAME} />;
+  return (
+    <MapView withStreets showsRoute label={t('routes.preview')} fit={shown} lines={lines} style={FRAME} />
+  );
 }
 
 export function RouteLinkScreen({

@@ -1,11 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Stack, Tag } from '../index.js';
+import { ListRow, Tag } from '../index.js';
 import { PinIcon } from '../map/PinMarks.js';
-import { withFewHazards } from './digest.js';
+import { ShortList } from './ShortList.js';
 import { describeWaypoint, pinOf } from './waypointLooks.js';
-
-const HAZARDS_AT_FIRST = 6;
 
 export function WaypointRow({ waypoint, regionCode, onPress }) {
   const { t } = useTranslation();
@@ -22,24 +19,11 @@ export function WaypointRow({ waypoint, regionCode, onPress }) {
   );
 }
 
-export function WaypointList({ waypoints, regionCode, onSelect }) {
-  const { t } = useTranslation();
-  const [isWhole, setIsWhole] = useState(false);
-  const shown = isWhole ? waypoints : withFewHazards(waypoints, HAZARDS_AT_FIRST);
-  const count = waypoints.length - shown.length;
-  return (
-    <Stack gap={0}>
-      {shown.map((waypoint) => (
-        <WaypointRow key={waypoint.id} {...{ waypoint, regionCode }} onPress={() => onSelect(waypoint.id)} />
-      ))}
-      {count > 0 && (
-        <Button
-          small
-          variant="plain"
-          label={t('briefing.showAll', { count })}
-          onPress={() => setIsWhole(true)}
-        />
-      )}
-    </Stack>
-  );
-}
+export const WaypointList = ({ waypoints, regionCode, onSelect }) => (
+  <ShortList
+    waypoints={waypoints}
+    renderItem={(waypoint) => (
+      <WaypointRow key={waypoint.id} {...{ waypoint, regionCode }} onPress={() => onSelect(waypoint.id)} />
+    )}
+  />
+);

@@ -49,13 +49,13 @@ export function PlannedLoop({ loop, onAnother, onBack }) {
         />
       </Row>
       <MapView interactive withStreets showsRoute label={t('routes.map')} style={styles.map} {...overlays} />
-      <WarningList warnings={loop.warnings} />
       {approachM > NOTABLE_APPROACH_M && (
         <Notice message={t('planner.startsAway', { distance: format.distance(approachM) })} />
       )}
       {loop.repeatedM > loop.lengthM * NOTABLE_REPEATED_SHARE && (
         <Notice message={t('planner.repeats', { distance: format.distance(loop.repeatedM) })} />
       )}
+      <WarningList warnings={loop.warnings} />
     </Screen>
   );
 }
