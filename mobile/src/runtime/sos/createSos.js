@@ -54,8 +54,8 @@ export function createSos(rider) {
     locating = startLocating(rider, openEvent);
     await queueCreation(openEvent.get());
     showGuide();
-    // Only the text needs a position.
-    if (contact()) locating.firstFix.then(handOff.advance);
+    // Only the text needs a position. Even a settled promise would hold the composer until the guide is drawn.
+    if (contact() && !locating.hasWaited()) locating.firstFix.then(handOff.advance);
     else handOff.advance();
   }
 

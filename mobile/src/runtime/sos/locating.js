@@ -83,5 +83,5 @@ export function startLocating({ device, locator }, openEvent) {
   });
   firstFix.then(() => (hasWaited = true));
 
-  return { firstFix, stop };
+  return { firstFix, stop, hasWaited: () => hasWaited };
 }
