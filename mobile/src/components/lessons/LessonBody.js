@@ -2,7 +2,7 @@ import { StyleSheet, Text as NativeText, View } from 'react-native';
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import { openUrl } from '../../device/openUrl.js';
 import { reportFault } from '../../lib/reportFault.js';
-import { fonts, tones } from '../../theme/index.js';
+import { fonts, radii, tones } from '../../theme/index.js';
 import { Card, Text } from '../index.js';
 import { BlindSpotsDiagram } from './BlindSpotsDiagram.js';
 import { HandSignalsDiagram } from './HandSignalsDiagram.js';
@@ -56,11 +56,29 @@ const RULES = {
   ...Object.fromEntries(HEADINGS.map((name) => [name, heading])),
 };
 
+const BLOCK = { marginVertical: 8, borderRadius: radii.field, borderColor: tones.light.border };
+const CODE = { borderWidth: 0, backgroundColor: tones.light.tile };
+
 const LOOK = {
   body: { ...fonts.body, lineHeight: 25, color: tones.light.text },
   paragraph: { marginTop: 6, marginBottom: 6 },
   list_item: { marginVertical: 4 },
   link: { color: tones.light.accent },
+  blockquote: {
+    ...BLOCK,
+    marginLeft: 0,
+    paddingHorizontal: 14,
+    borderLeftWidth: 0,
+    backgroundColor: tones.light.accentTint,
+  },
+  table: { ...BLOCK, overflow: 'hidden', backgroundColor: tones.light.card },
+  tr: { borderColor: tones.light.border },
+  th: { padding: 8, fontWeight: '700' },
+  td: { padding: 8 },
+  hr: { marginVertical: 12, backgroundColor: tones.light.border },
+  code_inline: { ...CODE, padding: 2 },
+  code_block: { ...BLOCK, ...CODE },
+  fence: { ...BLOCK, ...CODE },
   ...Object.fromEntries(HEADINGS.map((name, index) => [name, index < 2 ? fonts.heading : fonts.strong])),
 };
 
