@@ -117,7 +117,10 @@ test.each(Object.keys(visits))(
       await tour(app, role, condition, async ({ name, content, isUncached }) => {
         if (fault.notice) await app.settle();
         await app.shows(isUncached ? fault.excuse : content);
-        if (fault.notice && !['SignInAgain', 'StoryViewer'].includes(name)) await app.shows(fault.notice);
+        if (!fault.notice || ['SignInAgain', 'StoryViewer'].includes(name)) return;
+        // "Showing saved data" would cast doubt on a fresh SOS position.
+        const isLeftOut = name === 'SosGuide' && fault.switchTo !== '401';
+        await app.shows(fault.notice, isLeftOut ? 'hidden' : 'visible');
       });
     }
   },
