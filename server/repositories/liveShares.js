@@ -1,11 +1,11 @@
 import { CHANNEL } from '../db/bus.js';
 import { prepared } from '../lib/preparedSql.js';
+import { takeLock } from './locks.js';
 
 /** Carries a share's new position, or null when it has ended. */
 export const shareTopic = (id) => `live:${id}`;
 
-export const lockRiderShares = (db, userId) =>
-  db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`live:${userId}`]);
+export const lockRiderShares = (db, userId) => takeLock(db, `live:${userId}`);
 
 /** Null if the id is in use. */
 export const insertShare = (db, { id, userId, slug, startedAt, expiresAt }) =>

@@ -1,6 +1,7 @@
+import { takeLock } from './locks.js';
+
 /** Makes changes to one rider's events take turns. It is no row lock, so a long ride upload cannot hold it. */
-export const lockRiderSos = (db, userId) =>
-  db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`sos:${userId}`]);
+export const lockRiderSos = (db, userId) => takeLock(db, `sos:${userId}`);
 
 /** Null if the id is in use. */
 export const insertSos = (db, { id, userId, trigger, lat, lng, accuracyM, fixAt, createdAt, receivedAt }) =>
