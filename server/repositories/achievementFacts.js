@@ -1,4 +1,5 @@
 import { FULL_RIDE_M } from '@cyclist-safety/shared/constants/social';
+import { prepared } from '../lib/preparedSql.js';
 
 const IS_FULL_RIDE = `rides.user_id = $1 AND unranked_reason IS NULL AND distance_m >= ${FULL_RIDE_M}`;
 const IS_HELD = "events.status = 'approved' AND cancelled_at IS NULL";
@@ -26,5 +27,6 @@ const FACTS = {
 };
 
 const COLUMNS = Object.entries(FACTS).map(([name, query]) => `coalesce((${query}), 0) AS "${name}"`);
+const ALL_FACTS = prepared(`SELECT ${COLUMNS.join(', ')}`);
 
-export const findFacts = (db, userId) => db.one(`SELECT ${COLUMNS.join(', ')}`, [userId]);
+export const findFacts = (db, userId) => db.one(ALL_FACTS, [userId]);
