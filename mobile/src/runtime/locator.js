@@ -44,7 +44,8 @@ export function createLocator(rider) {
 
   function noteFailing(isFailing) {
     hasFailed = isFailing;
-    if (isFailing !== selectIsLocationFailing(store.getState())) store.dispatch(locationChanged({ isFailing }));
+    if (isFailing !== selectIsLocationFailing(store.getState()))
+      store.dispatch(locationChanged({ isFailing }));
   }
 
   function deliver(reported) {

@@ -17,7 +17,7 @@ export function ScreenHeader({ title, subtitle, actions, onBack, style }) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
