@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { openContext } from './context.js';
 import { jobKinds } from './jobs/index.js';
 import { startJobRunner } from './jobs/runner.js';
+import { createExpressServer } from './lib/expressServer.js';
 import { listen } from './lib/listen.js';
 import { serveMetrics } from './metrics.js';
 import { serveSockets } from './realtime/sockets.js';
@@ -21,10 +21,10 @@ const KEEP_ALIVE_MS = 75_000;
  */
 export async function startServer(config, { beforeApi = [], ...overrides } = {}) {
   const ctx = await openContext({ ...config }, overrides);
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
-    createApp(ctx, beforeApi),
-  ).setTimeout(LONGEST_SILENCE_MS);
+  const httpServer = createExpressServer(createApp(ctx, beforeApi), {
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+  }).setTimeout(LONGEST_SILENCE_MS);
   let url, metricsUrl;
   try {
     await loadBundledModules(ctx);
