@@ -1,6 +1,6 @@
+import { CLOSED_FOR_NOW } from '@cyclist-safety/shared/constants/sockets';
 import { logFailure } from '../lib/log.js';
 
-const INTERNAL_ERROR = 1011;
 const LARGEST_BACKLOG_BYTES = 64 * 1024;
 
 /** A peer that has stopped reading is dropped, and reads the present state when it reconnects. */
@@ -11,7 +11,7 @@ export function sendJson(socket, message) {
 
 export function closeOnFailure({ log }, socket, err) {
   logFailure(log, { err }, 'A socket could not be served');
-  socket.close(INTERNAL_ERROR);
+  socket.close(CLOSED_FOR_NOW.failed);
 }
 
 /**

@@ -1,21 +1,11 @@
 import { toIso } from '@cyclist-safety/shared/calc/units';
 import { UPDATE_EVERY_MS } from '@cyclist-safety/shared/constants/live';
-import { createBatcher } from '../lib/batcher.js';
-import { perServer, urgently } from '../lib/context.js';
-import { findShare, shareTopic } from '../repositories/liveShares.js';
+import { shareTopic } from '../repositories/liveShares.js';
 import { loadWatchedShare, viewOf } from '../services/liveView.js';
 import { closeOnFailure, createSocketQueue, sendJson } from './delivery.js';
 
 const NORMAL_CLOSURE = 1000;
 const LONGEST_SILENCE_MS = 2 * UPDATE_EVERY_MS;
-
-// A link's viewers share one read, or a much-watched one would take every connection that is kept for SOS.
-const sosReader = perServer((ctx) =>
-  createBatcher((slugs) => {
-    const reads = new Map([...new Set(slugs)].map((slug) => [slug, loadWatchedShare(urgently(ctx), slug)]));
-    return Promise.all(slugs.map((slug) => reads.get(slug)));
-  }, Infinity),
-);
 
 function withPosition(share, position) {
   const times = { lastAt: toIso(position.lastAt), heardAt: toIso(position.heardAt) };
@@ -23,7 +13,7 @@ function withPosition(share, position) {
 }
 
 async function open(ctx, socket, { slug }) {
-  const found = await findShare(ctx.db, slug);
+  const found = await loadWatchedShare(ctx, slug);
   if (socket.readyState !== socket.OPEN) return;
   let share = null;
   const queue = createSocketQueue(socket, (err) => closeOnFailure(ctx, socket, err));
@@ -57,8 +47,11 @@ async function open(ctx, socket, { slug }) {
   );
   socket.on(
     'close',
-    ctx.bus.subscribe(`sos:${found.userId}`, () => queue(() => show(sosReader(ctx)(slug)), 'sos')),
+    ctx.bus.subscribe(`sos:${found.userId}`, () =>
+      queue(() => show(loadWatchedShare(ctx, slug, { isUrgent: true })), 'sos'),
+    ),
   );
+  // Read again, or a change made before the subscriptions began would be missed.
   queue(() => show(loadWatchedShare(ctx, slug)));
 }
 

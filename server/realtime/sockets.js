@@ -1,3 +1,4 @@
+import { CLOSED_FOR_NOW } from '@cyclist-safety/shared/constants/sockets';
 import { WebSocketServer } from 'ws';
 import { BUS_GAP } from '../db/bus.js';
 import { closeOnFailure } from './delivery.js';
@@ -5,7 +6,6 @@ import { socketRoutes } from './socketRoutes.js';
 
 const MAX_MESSAGE_BYTES = 4096;
 const HEARTBEAT_MS = 30_000;
-const SERVICE_RESTART = 1012;
 
 /** Serves `socketRoutes` on an HTTP server and drops peers that stop answering. Returns its `close`. */
 export function serveSockets(ctx, httpServer) {
@@ -28,7 +28,9 @@ export function serveSockets(ctx, httpServer) {
   });
 
   // An open socket with no news would blame the rider for our silence. Clients read afresh as they reconnect.
-  ctx.bus.subscribe(BUS_GAP, () => sockets.clients.forEach((socket) => socket.close(SERVICE_RESTART)));
+  ctx.bus.subscribe(BUS_GAP, () =>
+    sockets.clients.forEach((socket) => socket.close(CLOSED_FOR_NOW.restarting)),
+  );
 
   const heartbeat = setInterval(() => {
     for (const socket of sockets.clients) {

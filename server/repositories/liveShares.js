@@ -21,11 +21,11 @@ export const findOwnShare = (db, userId, id) =>
 export const findRunningShare = (db, userId, now) =>
   db.one('SELECT * FROM live_shares WHERE user_id = $1 AND active AND expires_at > $2', [userId, now]);
 
-export const findShare = (db, slug) =>
-  db.one(
+export const findShares = (db, slugs) =>
+  db.query(
     `SELECT l.*, u.display_name AS rider_name, u.region_code
-     FROM live_shares l JOIN users u ON u.id = l.user_id WHERE l.slug = $1 AND u.deleted_at IS NULL`,
-    [slug],
+     FROM live_shares l JOIN users u ON u.id = l.user_id WHERE l.slug = ANY($1::text[]) AND u.deleted_at IS NULL`,
+    [slugs],
   );
 
 const endWhere = (condition) => (db, value) =>

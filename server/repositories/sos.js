@@ -14,8 +14,12 @@ export const insertSos = (db, { id, userId, trigger, lat, lng, accuracyM, fixAt,
 export const findSos = (db, userId, id) =>
   db.one('SELECT * FROM sos_events WHERE user_id = $1 AND id = $2', [userId, id]);
 
-export const findLatestSos = (db, userId) =>
-  db.one('SELECT * FROM sos_events WHERE user_id = $1 ORDER BY arrival DESC LIMIT 1', [userId]);
+export const findLatestSosOfEach = (db, userIds) =>
+  db.query(
+    `SELECT latest.* FROM unnest($1::uuid[]) AS rider,
+       LATERAL (SELECT * FROM sos_events WHERE user_id = rider ORDER BY arrival DESC LIMIT 1) AS latest`,
+    [userIds],
+  );
 
 export const findSosPage = (db, userId, { before, limit }) =>
   db.query(

@@ -11,7 +11,7 @@ import {
   endShare,
   findOwnShare,
   findRunningShare,
-  findShare,
+  findShares,
   insertShare,
   lockRiderShares,
   storePositions,
@@ -43,7 +43,7 @@ export async function startShare(ctx, user, id) {
 }
 
 async function requireOwnShare(ctx, user, slug) {
-  const share = await findShare(ctx.db, slug);
+  const [share] = await findShares(ctx.db, [slug]);
   if (share?.userId !== user.id) throw notFound('live share');
   return share;
 }

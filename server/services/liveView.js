@@ -1,12 +1,15 @@
 import { zoneOfRegion } from '@cyclist-safety/shared/constants/regions';
 import { HOUR_MS } from '@cyclist-safety/shared/constants/time';
 import { nearestPlace } from '../geo/places.js';
+import { createBatcher } from '../lib/batcher.js';
+import { perServer } from '../lib/context.js';
 import { notFound } from '../lib/errors.js';
-import { findShare } from '../repositories/liveShares.js';
-import { findLatestSos } from '../repositories/sos.js';
+import { findShares } from '../repositories/liveShares.js';
+import { findLatestSosOfEach } from '../repositories/sos.js';
 
 // A rider may call for help first and send the link after. An SOS left open last week is no emergency.
 const EARLIER_SOS_MS = 3 * HOUR_MS;
+const LARGEST_BATCH = 200;
 
 export const isRunning = ({ clock }, share) => share.active && share.expiresAt > clock.iso();
 
@@ -29,12 +32,27 @@ function bannerOf(event, share) {
   };
 }
 
-/** A share with the `sos` that its page shows, or null for an unknown link. */
-export async function loadWatchedShare(ctx, slug) {
-  const share = await findShare(ctx.db, slug);
-  if (!share || !isRunning(ctx, share)) return share;
-  return { ...share, sos: bannerOf(await findLatestSos(ctx.db, share.userId), share) };
+async function loadWatchedShares(db, slugs) {
+  const shares = await findShares(db, slugs);
+  const events = await findLatestSosOfEach(
+    db,
+    shares.map(({ userId }) => userId),
+  );
+  const latest = new Map(events.map((event) => [event.userId, event]));
+  const watched = new Map(
+    shares.map((share) => [share.slug, { ...share, sos: bannerOf(latest.get(share.userId), share) }]),
+  );
+  return slugs.map((slug) => watched.get(slug) ?? null);
 }
+
+// Viewers share their reads: thousands return at once after a fault, and an SOS wakes all of one link's.
+const readerOn = (pickDatabase) =>
+  perServer((ctx) => createBatcher((slugs) => loadWatchedShares(pickDatabase(ctx.db), slugs), LARGEST_BATCH));
+const [ordinaryReader, urgentReader] = [readerOn((db) => db), readerOn((db) => db.urgent)];
+
+/** A share with the `sos` that its page shows, or null for an unknown link. */
+export const loadWatchedShare = (ctx, slug, { isUrgent } = {}) =>
+  (isUrgent ? urgentReader : ordinaryReader)(ctx)(slug);
 
 /** All that the holder of a link may know. */
 export function viewOf(ctx, share) {

@@ -1,4 +1,5 @@
 import { UPDATE_EVERY_MS } from '@cyclist-safety/shared/constants/live';
+import { CLOSED_FOR_NOW } from '@cyclist-safety/shared/constants/sockets';
 import { readJson } from '../../data/readJson.js';
 
 // The server repeats the view after two silent periods, so a socket that is silent for three has died.
@@ -13,6 +14,7 @@ export function watchShare(slug, { onView, onLost }) {
   let socket;
   let silentTicks = 0;
   let isSocketDelivering = false;
+  let isSocketDue = false;
   let viewCount = 0;
 
   function accept(view) {
@@ -32,17 +34,18 @@ export function watchShare(slug, { onView, onLost }) {
     socket?.close();
     silentTicks = 0;
     isSocketDelivering = false;
+    isSocketDue = false;
     const opened = new WebSocket(location.origin.replace(/^http/, 'ws') + path);
     opened.onmessage = ({ data }) => {
       silentTicks = 0;
       isSocketDelivering = true;
       accept(JSON.parse(data));
     };
-    opened.onclose = () => {
-      if (socket !== opened || !isSocketDelivering) return;
+    opened.onclose = ({ code }) => {
+      if (socket !== opened) return;
+      isSocketDue = isSocketDelivering || Object.values(CLOSED_FOR_NOW).includes(code);
+      if (isSocketDue && !isSocketDelivering) onLost();
       isSocketDelivering = false;
-      // A socket that worked is replaced at the next tick: another server is probably there.
-      silentTicks = SOCKET_PATIENCE_TICKS;
     };
     socket = opened;
   }
@@ -56,7 +59,9 @@ export function watchShare(slug, { onView, onLost }) {
   }
 
   function tick() {
-    if (++silentTicks > SOCKET_PATIENCE_TICKS) refresh();
+    // Sockets get through here. Polling as well would double the rush on a server that every viewer returns to.
+    if (isSocketDue) connect();
+    else if (++silentTicks > SOCKET_PATIENCE_TICKS) refresh();
     else if (!isSocketDelivering) poll();
   }
 
