@@ -164,6 +164,18 @@ test("a stranger cannot claim, and so read, a rider's record by giving its id to
   }
 });
 
+test('a null id, and a null address beside the other one, count as left out', async () => {
+  const creates = allEndpoints.filter(({ id }) => calls[id].body?.id).map((endpoint) => [endpoint, 'id']);
+  const signIns = [
+    [contract.auth.requestCode, 'email'],
+    [contract.auth.verifyCode, 'phone'],
+  ];
+  for (const [endpoint, field] of [...creates, ...signIns]) {
+    const reply = await attempt(endpoint, { body: { ...calls[endpoint.id].body, [field]: null } });
+    expect.soft(reply, endpoint.id).toSatisfy(isSuccess);
+  }
+});
+
 test("a stranger's writes, all made in turn, change no row of the rider's", async () => {
   const ridersRows = async () =>
     Object.values(await dumpTables(server.ctx.db))

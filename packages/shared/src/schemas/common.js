@@ -3,6 +3,10 @@ import { isRegionCode } from '../constants/regions.js';
 import { problem } from './problems.js';
 
 export const id = z.guid('Must be a UUID').toLowerCase();
+
+/** A field that may be left out, or sent as null, which is how many JSON libraries write a missing value. */
+export const omissible = (schema) => schema.nullish().overwrite((value) => value ?? undefined);
+
 export const idParams = z.object({ id });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);

@@ -3,7 +3,7 @@ import { placeCheckpoints } from '../briefing/checkpoints.js';
 import { decodePolyline } from '../calc/polyline.js';
 import { measureRoute } from '../calc/routeMeasure.js';
 import { DEFAULT_PACE_KMH, FARTHEST_CHECKPOINT_M, MAX_CHECKPOINTS } from '../constants/events.js';
-import { id, latitude, line, longitude, timestamp, typedNumber } from './common.js';
+import { id, latitude, line, longitude, omissible, timestamp, typedNumber } from './common.js';
 import { mediaKey } from './media.js';
 import { turn } from './planner.js';
 import { problem } from './problems.js';
@@ -27,7 +27,7 @@ export const eventPlan = z
     }
   });
 
-export const eventRequest = eventPlan.safeExtend({ id: id.optional(), title: line(100).min(1) });
+export const eventRequest = eventPlan.safeExtend({ id: omissible(id), title: line(100).min(1) });
 
 /** Not part of the schema, because the phone and the server each judge it by their own clock. */
 export const pastStartProblem = (startsAt, now) =>

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { HAZARD_TYPES } from '../constants/hazards.js';
-import { id, paragraphs, timestamp } from './common.js';
+import { id, omissible, paragraphs, timestamp } from './common.js';
 import { geometryInput, storedGeometry } from './geometry.js';
 import { mediaKey } from './media.js';
 
 export const hazardType = z.enum(HAZARD_TYPES);
 
 export const hazardInput = z.object({
-  id: id.optional(),
+  id: omissible(id),
   type: hazardType,
   geometry: geometryInput,
   note: paragraphs(1000).nullish(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, language, line, paragraphs, timestamp } from './common.js';
+import { id, language, line, omissible, paragraphs, timestamp } from './common.js';
 import { problem } from './problems.js';
 
 export const QUIZ_LIMITS = { questions: 15, fewestOptions: 2, options: 5 };
@@ -41,7 +41,7 @@ export const lessonModule = z.object({
 });
 
 export const quizAnswers = z.object({
-  id: id.optional(),
+  id: omissible(id),
   answers: z.array(z.int().min(0)).max(QUIZ_LIMITS.questions),
   /** Answers sent late are scored only against the quiz that was read. */
   quizVersion: z.hex().max(64).optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, paragraphs, timestamp } from './common.js';
+import { id, omissible, paragraphs, timestamp } from './common.js';
 import { mediaKey } from './media.js';
 import { problem } from './problems.js';
 
@@ -8,7 +8,7 @@ export const REPORT_REASONS = ['spam', 'harassment', 'explicit', 'dangerous', 'i
 export const reportGrounds = z.object({ reason: z.enum(REPORT_REASONS), note: paragraphs(500).default('') });
 
 export const reportInput = reportGrounds
-  .extend({ id: id.optional(), storyId: id.optional(), userId: id.optional() })
+  .extend({ id: omissible(id), storyId: omissible(id), userId: omissible(id) })
   .refine(({ storyId, userId }) => !storyId !== !userId, problem('invalid', 'Give either storyId or userId'));
 
 export const report = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, latitude, longitude, timeOfAnyYear, timestamp } from './common.js';
+import { id, latitude, longitude, omissible, timeOfAnyYear, timestamp } from './common.js';
 import { problem } from './problems.js';
 
 const trigger = z.enum(['button', 'inactivity']);
@@ -24,7 +24,7 @@ const withWholePosition = (fields) =>
       problem('required', 'Send both lat and lng, or neither'),
     );
 
-export const sosInput = withWholePosition({ id: id.optional(), trigger, createdAt: phoneTime });
+export const sosInput = withWholePosition({ id: omissible(id), trigger, createdAt: phoneTime });
 
 export const sosChanges = withWholePosition({ resolvedAt: phoneTime }).refine(
   ({ lat, lng, resolvedAt }) => Boolean(lat || lng || resolvedAt),

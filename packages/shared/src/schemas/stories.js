@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { id, paragraphs, timestamp } from './common.js';
+import { id, omissible, paragraphs, timestamp } from './common.js';
 import { mediaKey } from './media.js';
 
 export const storyInput = z.object({
-  id: id.optional(),
+  id: omissible(id),
   mediaKey,
   caption: paragraphs(500)
     .nullish()

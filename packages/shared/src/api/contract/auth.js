@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { profile } from '../../schemas/account.js';
 import { email, mobilePhone } from '../../schemas/address.js';
+import { omissible } from '../../schemas/common.js';
 import { problem } from '../../schemas/problems.js';
 import { defineDomain, endpoint } from '../define.js';
 
@@ -11,7 +12,7 @@ const PER_NETWORK_ADDRESS = { count: 1200, perSec: 60 };
 
 const withOneAddress = (fields) =>
   z
-    .object({ phone: mobilePhone.optional(), email: email.optional(), ...fields })
+    .object({ phone: omissible(mobilePhone), email: omissible(email), ...fields })
     .refine((body) => !body.phone !== !body.email, problem('required', 'Send either phone or email'));
 
 const code = z
