@@ -8,7 +8,17 @@ import { recording, stillness } from './recording.js';
 import { session, signedOut } from './session.js';
 import { sos } from './sos.js';
 
-const reduce = combineSlices(connection, guidance, live, location, outbox, recording, session, sos, stillness);
+const reduce = combineSlices(
+  connection,
+  guidance,
+  live,
+  location,
+  outbox,
+  recording,
+  session,
+  sos,
+  stillness,
+);
 
 /** Managers write to the store and screens read it. Signing out empties everything that was the rider's. */
 export const createStore = () =>

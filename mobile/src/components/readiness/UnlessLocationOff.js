@@ -13,7 +13,12 @@ export function UnlessLocationOff({ children }) {
   return (
     <Notice kind="danger" message={t('locator.off')}>
       {Platform.OS === 'android' && (
-        <Button small variant="solid" label={t('locator.switchOn')} onPress={() => locator.retry({ ask: true })} />
+        <Button
+          small
+          variant="solid"
+          label={t('locator.switchOn')}
+          onPress={() => locator.retry({ ask: true })}
+        />
       )}
     </Notice>
   );

@@ -44,4 +44,7 @@ export function RideControls({ status }) {
 
 const styles = StyleSheet.create({
   // A browser would select a label at the second tap of a double tap.
-  row: { userSelect: 'none' }, control: { minHeight: 68 }, deaf: { pointerEvents: 'none' } });
+  row: { userSelect: 'none' },
+  control: { minHeight: 68 },
+  deaf: { pointerEvents: 'none' },
+});

@@ -44,7 +44,11 @@ export function RideNotices() {
           message={facts.wasInterrupted ? t('record.interrupted') : t('record.pausedHint')}
         />
       )}
-      {facts.lacksSignal && <UnlessLocationOff><Notice kind="warning" message={t('record.noSignal')} /></UnlessLocationOff>}
+      {facts.lacksSignal && (
+        <UnlessLocationOff>
+          <Notice kind="warning" message={t('record.noSignal')} />
+        </UnlessLocationOff>
+      )}
       {facts.isSpent && <Notice kind="warning" icon={ShieldOff} message={t('record.checkSpent')} />}
     </>
   );

@@ -8,7 +8,13 @@ export function Locating() {
   const { t } = useTranslation();
   const { checks, allow } = usePhoneChecks();
   if (!checks) return null;
-  if (checks.location === 'precise') { return <UnlessLocationOff><Text variant="small">{t('sos.locating')}</Text></UnlessLocationOff>; }
+  if (checks.location === 'precise') {
+    return (
+      <UnlessLocationOff>
+        <Text variant="small">{t('sos.locating')}</Text>
+      </UnlessLocationOff>
+    );
+  }
   return (
     <Button small variant="secondary" label={t('sos.allowLocation')} onPress={() => allow('location')} />
   );

@@ -5,7 +5,8 @@ import { useUser } from '../../data/hooks/useUser.js';
 import { colors } from '../../theme/index.js';
 import { wordScript } from './wordScript.js';
 
-const useScript = (event, place, language) => wordScript(event, { place, language, name: useUser().displayName });
+const useScript = (event, place, language) =>
+  wordScript(event, { place, language, name: useUser().displayName });
 
 /** What to say to the operator, in black on white and large enough for sunlight. */
 export function Script({ event, place }) {

@@ -21,7 +21,9 @@ export function wordScript(event, { place, name, language }) {
   return [
     opening(),
     event.lat !== null &&
-      t(staleMs > 0 ? 'sos.script.oldCoordinates' : 'sos.script.coordinates', { position: formatPosition(event) }),
+      t(staleMs > 0 ? 'sos.script.oldCoordinates' : 'sos.script.coordinates', {
+        position: formatPosition(event),
+      }),
     !isPrecise(event) && t('sos.script.rough', { distance: format.distance(event.accuracyM) }),
     name && t('sos.script.name', { name }),
   ]

@@ -7,7 +7,11 @@ const FRESH = { lat: -6.2, lng: 106.816666, accuracyM: 8, createdAt: NOW, fixAt:
 
 test.each([
   ['fresh', {}, ' at Gambir. My coordinates are -6.20000, 106.81667.'],
-  ['rough', { accuracyM: 2000 }, ' at Gambir. My coordinates are -6.20000, 106.81667. They may be 2.0 km off.'],
+  [
+    'rough',
+    { accuracyM: 2000 },
+    ' at Gambir. My coordinates are -6.20000, 106.81667. They may be 2.0 km off.',
+  ],
   [
     'old',
     { fixAt: '2027-01-06T21:00:00Z' },
