@@ -74,7 +74,7 @@ function bestLoop(plan) {
   function consider(path) {
     const { error, repeated, roadFlaw } = measureLoop(plan, path);
     if (roadFlaw >= best.flaw) return false;
-    if (error <= MAX_ERROR && repeated <= MAX_REPEATED_SHARE) {
+    if (error <= MAX_ERROR && repeated <= MAX_REPEATED_SHARE && error + roadFlaw < best.flaw) {
       const flaw = error + roadFlaw + countUTurns(plan.graph, path) * U_TURN_FLAW;
       if (flaw < best.flaw) best = { path, flaw };
     }

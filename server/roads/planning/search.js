@@ -26,6 +26,7 @@ export function createSearch(graph, kinds) {
   let favoured = [];
   let round = 0;
   let stepsLeft = 0;
+  let haste = 1;
 
   function rateOf(edge) {
     const rate = marks[edge] & FAVOURED ? BEST_RATE : rates[edgeKind[edge]];
@@ -55,7 +56,7 @@ export function createSearch(graph, kinds) {
     const north = vertexLat[vertex] - lat;
     const east = (vertexLng[vertex] - lng) * squeeze;
     const awayM = Math.max(0, Math.sqrt(north * north + east * east) * METRES_PER_UNIT - radiusM);
-    return Math.max(awayM * BEST_RATE, awayM - MAX_SAVING) + lastCost;
+    return haste * Math.max(awayM * BEST_RATE, awayM - MAX_SAVING) + lastCost;
   }
 
   /** A circle around the vertices by which the goal can be reached. */
@@ -125,13 +126,17 @@ export function createSearch(graph, kinds) {
   }
 
   return {
-    /** Starts one request, which may visit `maxSteps` vertices over all its searches. */
-    begin(favouredEdges, maxSteps) {
+    /**
+     * Starts one request, which may visit `maxSteps` vertices over all its searches. With a `costLeeway` above 1
+     * they visit fewer, and a path may cost up to that many times the cheapest.
+     */
+    begin(favouredEdges, maxSteps, costLeeway = 1) {
       forgetRidden();
       for (const edge of favoured) marks[edge] = 0;
       for (const edge of favouredEdges) marks[edge] = FAVOURED;
       favoured = favouredEdges;
       stepsLeft = maxSteps;
+      haste = costLeeway;
     },
     /** The cheapest path between two positions, or null when there is none or the steps have run out. */
     findPath(from, to) {

@@ -11,6 +11,8 @@ import { drawStreets } from './streets.js';
 
 // Junctions that one request may visit, which is a few seconds of work.
 const MAX_STEPS = 12_000_000;
+// A loop's stops are arbitrary, so a good way between them serves as well as the best.
+const LOOP_COST_LEEWAY = 1.5;
 
 /** What a planning thread can be asked, on the arrays of a road file. `kinds` rate the roads. */
 export function createTasks(arrays, kinds = KINDS) {
@@ -31,7 +33,7 @@ export function createTasks(arrays, kinds = KINDS) {
       return present(findDirections(graph, search, waypoints));
     },
     loop({ origin, targetM, variant = 0, safePaths = [] }) {
-      search.begin(edgesOf(safePaths), MAX_STEPS);
+      search.begin(edgesOf(safePaths), MAX_STEPS, LOOP_COST_LEEWAY);
       const path = findLoop(graph, search, { kinds, origin, targetM, variant });
       return { ...present(path), repeatedM: Math.round(repeatedM(path)) };
     },
