@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request, RESULTS } from 'react-native-permissions';
 import { files } from '../../test/phone/memoryFiles.js';
@@ -48,7 +49,12 @@ test('a picked photo is shrunk, converted, moved out of the cache and shown as a
 test('a lesson draws its own diagrams, and neither HTML nor outside pictures', () => {
   const markdown =
     '![Truck](diagram:blind-spots)\n\n<b>one\ntwo</b>\n\n[![Outside](https://example.com/a.png)](https://example.com)';
-  render(<LessonBody markdown={markdown} />, { unstable_validateStringsRenderedWithinText: true });
+  render(
+    <I18nextProvider i18n={i18n}>
+      <LessonBody markdown={markdown} />
+    </I18nextProvider>,
+    { unstable_validateStringsRenderedWithinText: true },
+  );
   expect(screen.getByLabelText('Truck')).toBeOnTheScreen();
   expect(screen.getByText('<b>one two</b>')).toBeOnTheScreen();
   expect(screen.getByText('Outside')).toBeOnTheScreen();
