@@ -16,4 +16,5 @@ const { totals, failures } = await runSchedules(server, { firstSeed, count }).fi
 console.table(totals);
 for (const { seed, fault } of failures) console.log(`Seed ${seed}: ${fault}`);
 console.log(`${count} schedules, ${new Set(failures.map(({ seed }) => seed)).size} failed`);
-process.exitCode = failures.length > 0 ? 1 : 0;
+// The apps that were killed have left timers behind, which would keep this process alive.
+process.exit(failures.length > 0 ? 1 : 0);
