@@ -76,7 +76,10 @@ export function createLedger() {
       if (owedDial && life.isStorageSound && ++owedDial.secondsInFront > MAX_SECONDS_TO_DIAL)
         faults.add('the dialer was slow');
     },
-    sawSos: (id) => promise(shownSos, id),
+    /** Gives `sawSos(id)` for this run of the app, whose last steps may be reported just after its death. */
+    witnessSos(ownLife = life) {
+      return (id) => promised.push({ ids: shownSos, id, life: ownLife });
+    },
     storedSos: (id) => shownSos.add(id),
     endedSos: (id) => promise(endedSos, id),
     savedRide: (id) => savedRides.add(id),

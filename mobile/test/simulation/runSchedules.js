@@ -86,7 +86,10 @@ async function runSchedule(server, seed, tamper) {
   async function passSecond(act) {
     if (!phone.isRunning() && dice.chance(0.6)) phone.launch();
     const app = phone.app();
-    if (app && app !== watched) app.store.subscribe(() => rider.watchForGuide(app));
+    if (app && app !== watched) {
+      const sawSos = ledger.witnessSos();
+      app.store.subscribe(() => rider.watchForGuide(app, sawSos));
+    }
     watched = app;
     if (app && !rider.isDown()) act(app);
     // Calls overtake each other, and some stay on the air until after their app has died.

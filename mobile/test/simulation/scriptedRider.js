@@ -71,10 +71,10 @@ export function createScriptedRider({ dice, ledger, clock, server }, phone) {
     },
 
     /** The guide on the screen is the app's word that the SOS is in its care. */
-    watchForGuide(app) {
+    watchForGuide(app, sawSos) {
       const { open, isGuideDue } = stateOf(app).sos;
       if (!isGuideDue) return;
-      if (open) ledger.sawSos(open.id);
+      if (open) sawSos(open.id);
       app.sos.guideShown();
     },
   };
